@@ -1,0 +1,13 @@
+import type {MapCoordinate} from './MapAdapter';
+import type {PermissionAdapter} from './PermissionAdapter';
+
+export interface DevicePosition extends MapCoordinate {
+    /** Kilometers rather than meters when the user grants only an approximate location. */
+    accuracyMeters: number;
+}
+
+/** Foreground location only. */
+export interface LocationAdapter extends PermissionAdapter {
+    /** Rejects without the permission, with location services off, or after 15 s without a fix. */
+    getCurrentPosition(): Promise<DevicePosition>;
+}

@@ -1,0 +1,8 @@
+import type {PermissionStatus} from './PermissionStatus';
+
+export interface PermissionAdapter {
+    /** Never shows a prompt. */
+    getPermission(): Promise<PermissionStatus>;
+    /** Shows the system prompt if the system still allows one, and resolves to `granted` or `denied`. */
+    requestPermission(): Promise<PermissionStatus>;
+}
