@@ -1,0 +1,5 @@
+import {Text} from 'react-native-paper';
+
+export function PickerScreen() {
+    return <Text>Address/Picker</Text>;
+}

@@ -1,0 +1,5 @@
+import {Text} from 'react-native-paper';
+
+export function DetailScreen() {
+    return <Text>Donation/Detail</Text>;
+}

@@ -1,0 +1,5 @@
+import {Text} from 'react-native-paper';
+
+export function DonationFormScreen() {
+    return <Text>Donor/DonationForm</Text>;
+}

@@ -1,0 +1,5 @@
+import {Text} from 'react-native-paper';
+
+export function RouteScreen() {
+    return <Text>Driver/Route</Text>;
+}

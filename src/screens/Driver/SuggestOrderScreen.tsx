@@ -1,0 +1,5 @@
+import {Text} from 'react-native-paper';
+
+export function SuggestOrderScreen() {
+    return <Text>Driver/SuggestOrder</Text>;
+}

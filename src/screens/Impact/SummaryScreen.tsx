@@ -1,0 +1,5 @@
+import {Text} from 'react-native-paper';
+
+export function SummaryScreen() {
+    return <Text>Impact/Summary</Text>;
+}

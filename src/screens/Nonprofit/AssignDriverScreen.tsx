@@ -1,0 +1,5 @@
+import {Text} from 'react-native-paper';
+
+export function AssignDriverScreen() {
+    return <Text>Nonprofit/AssignDriver</Text>;
+}

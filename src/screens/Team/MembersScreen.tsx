@@ -1,0 +1,5 @@
+import {Text} from 'react-native-paper';
+
+export function MembersScreen() {
+    return <Text>Team/Members</Text>;
+}
