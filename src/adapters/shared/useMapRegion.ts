@@ -1,0 +1,35 @@
+import {useState} from 'react';
+import {shallow} from 'zustand/shallow';
+
+import type {MapCoordinate, MapProps} from '../MapAdapter';
+import {calculateMapRegion} from './calculateMapRegion';
+
+/** About 10 m. A form may round the coordinate before it passes it back. */
+const PIN_TOLERANCE_DEGREES = 0.0001;
+
+function isSamePosition(first: MapCoordinate, second: MapCoordinate): boolean {
+    return Math.hypot(first.lat - second.lat, first.lng - second.lng) < PIN_TOLERANCE_DEGREES;
+}
+
+/** `region` keeps its identity until the content's bounds change by something other than `movePin`. */
+export function useMapRegion(props: MapProps) {
+    const {pin} = props;
+    const contentRegion = calculateMapRegion(props);
+    const [region, setRegion] = useState(contentRegion);
+    // A list, because the parent may render once more with the previous pick before it passes the latest one.
+    const [pickedCoordinates, setPickedCoordinates] = useState<MapCoordinate[]>([]);
+
+    const isPinPicked = pin && pickedCoordinates.some(coordinate => isSamePosition(coordinate, pin.coordinate));
+    if (!isPinPicked && !shallow(region, contentRegion)) {
+        setRegion(contentRegion);
+    }
+
+    function movePin(coordinate: MapCoordinate) {
+        if (pin) {
+            setPickedCoordinates(previous => [...previous, coordinate]);
+            pin.onChange(coordinate);
+        }
+    }
+
+    return {region, movePin};
+}
