@@ -1,0 +1,53 @@
+import {compareRouteCosts} from './compareRouteCosts';
+import {createRandomGenerator} from './createRandomGenerator';
+import {createTourEvaluator} from './createTourEvaluator';
+import {recreateTour} from './recreateTour';
+import type {RouteCost} from './RoutePlan';
+import {ruinTour} from './ruinTour';
+import type {Tour, TourProblem} from './TourProblem';
+
+const RANDOM_SEED = 20_250_101;
+const STEPS_PER_CUBED_PICKUP_COUNT = 100;
+const MIN_STEP_COUNT = 5_000;
+const MAX_STEP_COUNT = 800_000;
+/** The largest accepted deterioration at the start of the search, as a fraction of the best distance. */
+const INITIAL_THRESHOLD_RATIO = 0.15;
+const KM_PER_LATE_MINUTE = 1;
+const KM_PER_COLD_EXCESS_MINUTE = 10;
+
+/** Finite weights let the search cross slightly infeasible tours. The result is still selected by the strict ranking. */
+function calculateWeightedCost(cost: RouteCost): number {
+    return cost.distanceKm + cost.lateMinutes * KM_PER_LATE_MINUTE + cost.coldExcessMinutes * KM_PER_COLD_EXCESS_MINUTE;
+}
+
+export function calculateStepLimit(problem: TourProblem): number {
+    return Math.min(MAX_STEP_COUNT, MIN_STEP_COUNT + STEPS_PER_CUBED_PICKUP_COUNT * problem.pickupNodes.length ** 3);
+}
+
+/** Ruin and recreate with threshold accepting, which stops after `stepLimit` node evaluations. */
+export function searchTour(problem: TourProblem, stepLimit = calculateStepLimit(problem)): Tour {
+    if (problem.pickupNodes.length === 0) {
+        return [problem.organizationNode];
+    }
+    const evaluator = createTourEvaluator(problem);
+    const random = createRandomGenerator(RANDOM_SEED);
+    const nodesByDeadline = [...problem.pickupNodes].sort(
+        (first, second) => first.windowEndMinute - second.windowEndMinute,
+    );
+    let current = recreateTour(problem, evaluator, [problem.organizationNode], nodesByDeadline);
+    let best = current;
+
+    while (evaluator.getStepCount() < stepLimit) {
+        const {partialTour, removedPickupNodes} = ruinTour(problem, current.tour, random);
+        const candidate = recreateTour(problem, evaluator, partialTour, removedPickupNodes);
+        const remainingRatio = 1 - evaluator.getStepCount() / stepLimit;
+        const threshold = INITIAL_THRESHOLD_RATIO * best.cost.distanceKm * remainingRatio * random.getFraction();
+        if (compareRouteCosts(candidate.cost, best.cost) < 0) {
+            best = candidate;
+            current = candidate;
+        } else if (calculateWeightedCost(candidate.cost) < calculateWeightedCost(current.cost) + threshold) {
+            current = candidate;
+        }
+    }
+    return best.tour;
+}
