@@ -1,0 +1,47 @@
+import type {EpochMs} from '../../../src/entities/fields';
+import type {Notification} from '../../../src/entities/Notification';
+import {getCollections, type Collections} from './collections';
+import type {Dependencies} from './Dependencies';
+import {sendPushMessages} from './sendPushMessages';
+import {UnitOfWork} from './UnitOfWork';
+
+export type NotificationContent = Pick<Notification, 'type' | 'donationId' | 'title' | 'body'>;
+
+export interface TransactionContext {
+    dependencies: Dependencies;
+    collections: Collections;
+    documents: UnitOfWork;
+    now: EpochMs;
+    /** Stores a notification for each distinct non-null id, and pushes it after the commit. */
+    notifyUsers(userIds: readonly (string | null)[], content: NotificationContent): void;
+}
+
+/** Runs `applyChanges` in one Firestore transaction. It runs again after contention, so it has no other side effect. */
+export async function runTransaction<Result>(
+    dependencies: Dependencies,
+    applyChanges: (context: TransactionContext) => Promise<Result>,
+): Promise<Result> {
+    const collections = getCollections(dependencies.firestore);
+
+    const committed = await dependencies.firestore.runTransaction(async transaction => {
+        const documents = new UnitOfWork(transaction);
+        const now = dependencies.clock.getTime();
+        const notifications: Notification[] = [];
+
+        function notifyUsers(userIds: readonly (string | null)[], content: NotificationContent) {
+            for (const userId of new Set(userIds.filter(id => id !== null))) {
+                const reference = collections.notifications.doc();
+                const notification = {...content, id: reference.id, userId, readAt: null, createdAt: now};
+                documents.set(reference, notification);
+                notifications.push(notification);
+            }
+        }
+
+        const result = await applyChanges({dependencies, collections, documents, now, notifyUsers});
+        documents.flush();
+        return {result, notifications};
+    });
+
+    await sendPushMessages(dependencies, committed.notifications);
+    return committed.result;
+}

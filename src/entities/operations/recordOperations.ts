@@ -1,0 +1,9 @@
+import {z} from 'zod';
+
+export const recordOperationSchemas = {
+    confirmReceiptStatement: z.object({}),
+};
+
+export interface RecordOperationResults {
+    confirmReceiptStatement: null;
+}
