@@ -105,7 +105,7 @@ function createFakeLinks() {
         openedUrls.push(url);
     }
     return {
-        ...createLinkAdapter({mapScheme: 'geo', openUrl, openAppSettings: () => openUrl('app-settings:')}),
+        ...createLinkAdapter({platform: 'android', openUrl, openAppSettings: () => openUrl('app-settings:')}),
         openedUrls,
     };
 }

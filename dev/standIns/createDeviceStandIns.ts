@@ -22,7 +22,7 @@ export function createDeviceStandIns(): DeviceAdapters {
         dateTimePicker: {Dialog: DateTimePickerStandIn},
         fileStorage: fileStorageStandIn,
         links: createLinkAdapter({
-            mapScheme: 'geo',
+            platform: 'android',
             openUrl: async url => openedLinks.appendItem(url),
             openAppSettings: async () => openedLinks.appendItem('app-settings:'),
         }),
