@@ -9,7 +9,8 @@ export async function startPhoneMetro(supervisor: Supervisor): Promise<void> {
         name: 'metro',
         command: 'node_modules/.bin/react-native',
         args: ['start', '--no-interactive', '--port', String(ports.metro)],
-        readyPattern: /Dev server ready/,
+        // The CLI prints "Dev server ready" only in interactive mode.
+        readyPattern: /Welcome to Metro/,
         errorPattern,
     });
 }
