@@ -10,6 +10,7 @@ const fixedColors = {
     /** Behind the camera and the full-screen photo viewer. */
     media: '#000000',
     onMedia: '#FFFFFF',
+    pressedOverlayOnFill: 'rgba(128, 150, 140, 0.35)',
     scrim: 'rgba(8, 14, 12, 0.6)',
     shadow: 'rgba(8, 14, 12, 0.22)',
     transparent: 'transparent',
