@@ -2,7 +2,8 @@ import {accessSync, constants} from 'node:fs';
 import path from 'node:path';
 
 export function findExecutable(name: string): string | undefined {
-    return (process.env.PATH ?? '')
+    const searchPath: string = process.env.PATH ?? '';
+    return searchPath
         .split(path.delimiter)
         .map(directory => path.join(directory, name))
         .find(isExecutable);

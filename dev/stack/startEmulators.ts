@@ -24,7 +24,7 @@ const emulatorConfig = {
 
 // The CLI's fatal errors, its warnings about rules or crashed functions, and function output above the INFO level.
 const errorPattern =
-    /^Error|^⬢  (functions|firestore):|^⚠  (functions|firestore):.*(error|failed|killed)|^> (?!.*"severity":"(DEBUG|INFO)")/i;
+    /^Error|^⬢ {2}(functions|firestore):|^⚠ {2}(functions|firestore):.*(error|failed|killed)|^> (?!.*"severity":"(DEBUG|INFO)")/i;
 
 /** Starts Auth, Firestore and Functions. The functions come from dev/functions and reload on each source change. */
 export async function startEmulators(supervisor: Supervisor): Promise<void> {
