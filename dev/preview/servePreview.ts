@@ -7,7 +7,7 @@ import {host, ports, previewUrl} from '../ports';
 async function servePreview(): Promise<void> {
     const config = await loadConfig({config: path.join(__dirname, 'metro.config.js'), port: ports.preview});
     // No hot reload server is attached, so saving a file never reloads a page that a test is driving.
-    const {middleware} = await createConnectMiddleware(config, {watch: true});
+    const {metroServer} = await createConnectMiddleware(config, {watch: true});
 
     async function handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
         const {pathname, searchParams} = new URL(request.url ?? '/', previewUrl);
@@ -19,7 +19,7 @@ async function servePreview(): Promise<void> {
         } else if (pathname === '/status') {
             response.writeHead(200, {'Cache-Control': 'no-store'}).end();
         } else {
-            middleware(request, response, () => response.writeHead(404).end());
+            metroServer.processRequest(request, response, () => response.writeHead(404).end());
         }
     }
 
