@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {findNearestLocality} from './findNearestLocality';
-import {geocodeAddress} from './geocodeAddress';
+import {geocodeText} from './geocodeText';
 import type {Geocoder} from './Geocoder';
 import type {GeocoderIndex} from './GeocoderIndex';
 
@@ -14,7 +14,7 @@ export function createIndexGeocoder(indexPath: string): Geocoder {
     }
 
     return {
-        geocode: (text, countryCode) => geocodeAddress(loadIndex(), text, countryCode),
+        geocode: (text, countryCode) => geocodeText(loadIndex(), text, countryCode),
         findNearestTown(coordinates) {
             const locality = findNearestLocality(loadIndex(), coordinates);
             return locality && {town: locality.town, countryCode: locality.countryCode};

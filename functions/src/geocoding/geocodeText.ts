@@ -3,7 +3,7 @@ import {findNearestLocality} from './findNearestLocality';
 import type {GeocoderIndex, Locality} from './GeocoderIndex';
 import {isInArea} from './matchTown';
 import {parseAddress} from './parseAddress';
-import {findZipLocality, resolveAddress} from './resolveAddress';
+import {findZipLocality, resolveLocalities} from './resolveLocalities';
 import {tokenizeAddress, type Token} from './tokenizeAddress';
 
 const MAX_TEXT_LENGTH = 500;
@@ -16,7 +16,7 @@ function resolveBeforeTrailingText(index: GeocoderIndex, tokens: Token[]): Local
         const leadingTokens = tokens.slice(0, tokenCount);
         const zip = findZipLocality(index, leadingTokens.at(-1)?.text.match(/^\d{5}$/)?.[0]);
         if (zip && parseAddress(index, leadingTokens).some(({area}) => area?.regionCode && isInArea(zip, area))) {
-            return resolveAddress(index, leadingTokens);
+            return resolveLocalities(index, leadingTokens);
         }
     }
     return [];
@@ -31,7 +31,7 @@ function resolveWithoutRegion(index: GeocoderIndex, tokens: Token[], defaultCoun
     }
     const regionSegmentIndex = parse.tokens.at(-1)?.segmentIndex;
     const leadingTokens = parse.tokens.filter(token => token.segmentIndex !== regionSegmentIndex);
-    return resolveAddress(index, leadingTokens, countryCode).filter(town => town.countryCode === countryCode);
+    return resolveLocalities(index, leadingTokens, countryCode).filter(town => town.countryCode === countryCode);
 }
 
 function buildLabel(index: GeocoderIndex, locality: Locality, localities: Locality[]): string {
@@ -44,13 +44,13 @@ function buildLabel(index: GeocoderIndex, locality: Locality, localities: Locali
     return landmark ? `${locality.town} (near ${landmark.town.replace(/,.*/, '')})` : locality.town;
 }
 
-export function geocodeAddress(index: GeocoderIndex, text: string, countryCode?: string): GeocodeCandidate[] {
+export function geocodeText(index: GeocoderIndex, text: string, countryCode?: string): GeocodeCandidate[] {
     if (text.length > MAX_TEXT_LENGTH) {
         return [];
     }
     const tokens = tokenizeAddress(text);
     const defaultCountryCode = countryCode?.toUpperCase();
-    let localities = resolveAddress(index, tokens, defaultCountryCode);
+    let localities = resolveLocalities(index, tokens, defaultCountryCode);
     if (localities.length === 0) {
         localities = resolveBeforeTrailingText(index, tokens);
     }
