@@ -1,0 +1,6 @@
+import type {Adapters} from '../adapters/Adapters';
+import {useServices} from './useServices';
+
+export function useAdapters(): Adapters {
+    return useServices().adapters;
+}

@@ -1,0 +1,89 @@
+import {
+    collection,
+    doc,
+    onSnapshot,
+    query,
+    type Firestore,
+    type FirestoreError,
+    type QueryConstraint,
+    type Unsubscribe,
+} from 'firebase/firestore';
+import {createEntity, type Entity} from '../factories/createEntity';
+
+export interface LiveQueryObserver<Item> {
+    onItems(items: Item[], isFromCache: boolean): void;
+    onError(error: FirestoreError): void;
+}
+
+/** A Firestore listener's definition. Queries with equal keys share one listener and one cache entry. */
+export interface LiveQuery<Item extends Entity> {
+    key: string;
+    /** False keeps the result out of the device cache. */
+    isPersisted: boolean;
+    listen(firestore: Firestore, observer: LiveQueryObserver<Item>): Unsubscribe;
+}
+
+// Without metadata changes, a listener is not told when an unchanged result is confirmed by the server.
+const LISTEN_OPTIONS = {includeMetadataChanges: true};
+
+export function getListKeyPrefix(collectionPath: string): string {
+    return `${collectionPath}?`;
+}
+
+/** `name` must identify `constraints` within the collection, including their values. */
+export function defineListQuery<Item extends Entity>(
+    collectionPath: string,
+    name: string,
+    ...constraints: QueryConstraint[]
+): LiveQuery<Item> {
+    return {
+        key: getListKeyPrefix(collectionPath) + name,
+        isPersisted: true,
+        listen(firestore, observer) {
+            // An unchanged document keeps its object, so a memoized row is not rendered again.
+            const items: Item[] = [];
+            let emittedItems: Item[] = [];
+            return onSnapshot(
+                query(collection(firestore, collectionPath), ...constraints),
+                LISTEN_OPTIONS,
+                snapshot => {
+                    const changes = snapshot.docChanges();
+                    for (const change of changes) {
+                        if (change.type !== 'added') {
+                            items.splice(change.oldIndex, 1);
+                        }
+                        if (change.type !== 'removed') {
+                            items.splice(change.newIndex, 0, createEntity<Item>(change.doc));
+                        }
+                    }
+                    emittedItems = changes.length > 0 ? [...items] : emittedItems;
+                    observer.onItems(emittedItems, snapshot.metadata.fromCache);
+                },
+                observer.onError,
+            );
+        },
+    };
+}
+
+/** The result has one item, or none when the document does not exist. */
+export function defineDocumentQuery<Item extends Entity>(
+    collectionPath: string,
+    id: string,
+    {isPersisted = true} = {},
+): LiveQuery<Item> {
+    return {
+        key: `${collectionPath}/${id}`,
+        isPersisted,
+        listen: (firestore, observer) =>
+            onSnapshot(
+                doc(firestore, collectionPath, id),
+                LISTEN_OPTIONS,
+                snapshot =>
+                    observer.onItems(
+                        snapshot.exists() ? [createEntity<Item>(snapshot)] : [],
+                        snapshot.metadata.fromCache,
+                    ),
+                observer.onError,
+            ),
+    };
+}

@@ -1,0 +1,26 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import {AppState} from 'react-native';
+import type {Adapters} from '../adapters/Adapters';
+import type {AppConfig} from '../adapters/AppConfig';
+import {createDataServices} from './createDataServices';
+import {createFirebaseClient} from './createFirebaseClient';
+
+/** Creates the stores and services that all screens share, and connects them to the device's events. */
+export function createServices(adapters: Adapters, config: AppConfig) {
+    const firebase = createFirebaseClient(config, adapters.authPersistence);
+    const dataServices = createDataServices(firebase, createAsyncStorage('queryCache'));
+
+    NetInfo.addEventListener(({isConnected}) => dataServices.setNetworkConnected(isConnected !== false));
+    AppState.addEventListener('change', appState => {
+        if (appState === 'active') {
+            void dataServices.reconnect();
+        } else if (appState === 'background') {
+            void dataServices.liveQueries.removeOldCacheEntries();
+        }
+    });
+
+    return {...dataServices, adapters};
+}
+
+export type Services = ReturnType<typeof createServices>;

@@ -1,0 +1,35 @@
+import {where} from 'firebase/firestore';
+import type {IsoDate} from '../../entities/fields';
+import type {Report} from '../../entities/Report';
+import type {Route} from '../../entities/Route';
+import {defineListQuery} from '../LiveQuery';
+
+/** The driver's upcoming, current and unfinished earlier routes. */
+export function buildUnfinishedRoutesQuery(orgId: string, driverId: string) {
+    return defineListQuery<Route>(
+        'routes',
+        `unfinished:${orgId}:${driverId}`,
+        where('orgId', '==', orgId),
+        where('driverId', '==', driverId),
+        where('status', 'in', ['planned', 'active']),
+    );
+}
+
+/** Every driver's route on one date, for staff. */
+export function buildRoutesByDateQuery(orgId: string, date: IsoDate) {
+    return defineListQuery<Route>(
+        'routes',
+        `date:${orgId}:${date}`,
+        where('orgId', '==', orgId),
+        where('date', '==', date),
+    );
+}
+
+export function buildUnresolvedReportsQuery(orgId: string) {
+    return defineListQuery<Report>(
+        'reports',
+        `unresolved:${orgId}`,
+        where('orgId', '==', orgId),
+        where('resolvedAt', '==', null),
+    );
+}
