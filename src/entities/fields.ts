@@ -25,3 +25,11 @@ export const timeZoneSchema = z
 export function buildTextSchema(maxLength: number) {
     return z.string().trim().normalize('NFC').max(maxLength, `Use at most ${maxLength} characters.`);
 }
+
+/** An optional field that also accepts null, because the callable protocol encodes undefined as null. */
+export function buildOptionalSchema<Schema extends z.ZodType>(schema: Schema) {
+    return schema
+        .nullable()
+        .transform(value => value ?? undefined)
+        .optional();
+}

@@ -15,11 +15,24 @@ export interface Clock {
     getTime(): EpochMs;
 }
 
-export interface Dependencies {
-    firestore: Firestore;
-    auth: Auth;
+export interface SignInPolicy {
+    /** ISO 3166-1 alpha-2 codes of the countries to which sign-in codes are sent. */
+    allowedCountryCodes: readonly string[];
+    sendsPerCallerPerHour: number;
+    sendsPerCountryPerHour: number;
+}
+
+/** What an entry point hands in. */
+export interface Services {
     smsSender: SmsSender;
     pushSender: PushSender;
     geocoder: Geocoder;
     clock: Clock;
+    /** A function, because deployment parameters are readable only while a request runs. */
+    getSignInPolicy(): SignInPolicy;
+}
+
+export interface Dependencies extends Services {
+    firestore: Firestore;
+    auth: Auth;
 }

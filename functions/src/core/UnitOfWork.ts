@@ -52,6 +52,11 @@ export class UnitOfWork {
             .filter(data => data !== undefined);
     }
 
+    /** Counts stored documents only. */
+    async count<Data>(query: Query<Data>): Promise<number> {
+        return (await this.transaction.get((query as Query).count())).data().count;
+    }
+
     set<Data>(reference: DocumentReference<Data>, data: NoInfer<Data>): void {
         this.documentsByPath.set(reference.path, data as DocumentData);
         this.changedReferencesByPath.set(reference.path, reference as DocumentReference);

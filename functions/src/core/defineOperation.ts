@@ -26,6 +26,8 @@ export type OperationHandler<Name extends OperationName> = (
     input: OperationInput<Name>,
 ) => Promise<OperationResult<Name>>;
 
+export type OperationHandlers = {[Name in OperationName]: OperationHandler<Name>};
+
 export interface RequestContext extends TransactionContext {
     requestId: string;
     userId: string;

@@ -2,6 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import type {Notification} from '../../../src/entities/Notification';
 import {getCollections} from './collections';
 import type {Dependencies} from './Dependencies';
+import {describeError} from './describeError';
 
 async function sendPushMessage({firestore, pushSender}: Dependencies, notification: Notification): Promise<void> {
     const {id, userId, type, title, body, donationId} = notification;
@@ -16,7 +17,7 @@ export async function sendPushMessages(dependencies: Dependencies, notifications
     await Promise.all(
         notifications.map(notification =>
             sendPushMessage(dependencies, notification).catch((error: unknown) =>
-                logger.warn(`Push failed: notificationId=${notification.id} error=${String(error)}`),
+                logger.warn(`Push failed: notificationId=${notification.id} error=${describeError(error)}`),
             ),
         ),
     );

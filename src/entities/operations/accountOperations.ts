@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {addressInputSchema, type Address, type GeocodeCandidate} from '../Address';
-import {buildTextSchema, idSchema} from '../fields';
+import {buildOptionalSchema, buildTextSchema, idSchema} from '../fields';
 import {LIMITS} from '../limits';
 import {e164Schema, phoneNumberSchema} from '../PhoneNumber';
 import {DONOR_TYPES, UNIT_SYSTEMS} from '../User';
@@ -52,7 +52,7 @@ export const accountOperationSchemas = {
     checkAccountDeletion: z.object({}),
     geocodeAddress: z.object({
         text: addressInputSchema.shape.text,
-        countryCode: z.string().length(2).optional(),
+        countryCode: buildOptionalSchema(z.string().length(2)),
     }),
     resolveAddress: z.object({address: addressInputSchema}),
 };

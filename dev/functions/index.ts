@@ -1,0 +1,7 @@
+import path from 'node:path';
+import {getFirestore} from 'firebase-admin/firestore';
+import {createFunctions} from '../../functions/src/createFunctions';
+import {createDevServices} from './createDevServices';
+
+// The build writes the geocoder index beside the bundle.
+export const {api} = createFunctions(createDevServices(getFirestore, path.join(__dirname, 'geocoderIndex.json')));

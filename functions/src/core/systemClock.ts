@@ -1,0 +1,3 @@
+import type {Clock} from './Dependencies';
+
+export const systemClock: Clock = {getTime: () => Date.now()};

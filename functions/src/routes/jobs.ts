@@ -1,0 +1,3 @@
+import type {Jobs} from '../jobs/Job';
+
+export const routeJobs: Jobs = {};

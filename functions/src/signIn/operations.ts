@@ -1,0 +1,3 @@
+import type {OperationHandlers} from '../core/defineOperation';
+
+export const signInHandlers = {} satisfies Partial<OperationHandlers>;
