@@ -1,7 +1,7 @@
-import type {MapCoordinate} from './MapAdapter';
+import type {Coordinates} from '../entities/Address';
 import type {PermissionAdapter} from './PermissionAdapter';
 
-export interface DevicePosition extends MapCoordinate {
+export interface DevicePosition extends Coordinates {
     /** Kilometers rather than meters when the user grants only an approximate location. */
     accuracyMeters: number;
 }

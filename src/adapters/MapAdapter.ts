@@ -1,14 +1,11 @@
 import type {ComponentType, ReactNode} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 
-export interface MapCoordinate {
-    lat: number;
-    lng: number;
-}
+import type {Coordinates} from '../entities/Address';
 
 export interface MapMarker {
     id: string;
-    coordinate: MapCoordinate;
+    coordinate: Coordinates;
     accessibilityLabel: string;
     /** Centered on `coordinate`. The phone rasterizes it, so it must not be animated or pressable. */
     content: ReactNode;
@@ -18,14 +15,14 @@ export interface MapMarker {
 }
 
 export interface MapCircle {
-    center: MapCoordinate;
+    center: Coordinates;
     radiusKm: number;
 }
 
 export interface MapPin {
-    coordinate: MapCoordinate;
+    coordinate: Coordinates;
     /** Called when the user taps the map or drags the pin. */
-    onChange: (coordinate: MapCoordinate) => void;
+    onChange: (coordinate: Coordinates) => void;
 }
 
 /** The camera fits `markers`, `circle`, `polyline` and `pin`, and fits again when their bounds change. */
@@ -35,9 +32,9 @@ export interface MapProps {
     style?: StyleProp<ViewStyle>;
     markers?: readonly MapMarker[];
     circle?: MapCircle;
-    polyline?: readonly MapCoordinate[];
+    polyline?: readonly Coordinates[];
     /** Draws "you are here". Pass a position from `LocationAdapter`; the map itself never reads the location. */
-    userPosition?: MapCoordinate | null;
+    userPosition?: Coordinates | null;
     /** Turns on pin picking. The camera stays still when the user moves the pin. */
     pin?: MapPin;
     /** When false, the map ignores touches, so that it scrolls with its parent. Defaults to true. */

@@ -1,7 +1,8 @@
 import {type CSSProperties, type MouseEvent, type PointerEvent, useId, useRef, useState} from 'react';
 import {View} from 'react-native';
 
-import type {MapCoordinate, MapProps} from '../../../src/adapters/MapAdapter';
+import type {Coordinates} from '../../../src/entities/Address';
+import type {MapProps} from '../../../src/adapters/MapAdapter';
 import {PIN_LABEL, PinIcon} from '../../../src/adapters/shared/PinIcon';
 import {useMapRegion} from '../../../src/adapters/shared/useMapRegion';
 import {USER_POSITION_LABEL, UserPositionDot} from '../../../src/adapters/shared/UserPositionDot';
@@ -52,7 +53,7 @@ export function MapStandIn(props: MapProps) {
         }
     }
 
-    function getOverlayStyle(coordinate: MapCoordinate, anchorY = '-50%'): CSSProperties {
+    function getOverlayStyle(coordinate: Coordinates, anchorY = '-50%'): CSSProperties {
         const {x, y} = projectCoordinate(coordinate);
         return {position: 'absolute', display: 'flex', left: x, top: y, transform: `translate(-50%, ${anchorY})`};
     }

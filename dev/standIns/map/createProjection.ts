@@ -1,4 +1,4 @@
-import type {MapCoordinate} from '../../../src/adapters/MapAdapter';
+import type {Coordinates} from '../../../src/entities/Address';
 import {type MapRegion, wrapLongitude} from '../../../src/adapters/shared/calculateMapRegion';
 
 export interface Point {
@@ -34,11 +34,11 @@ export function createProjection(region: MapRegion, size: Size, panOffset: Point
 
     return {
         center,
-        projectCoordinate: ({lat, lng}: MapCoordinate): Point => ({
+        projectCoordinate: ({lat, lng}: Coordinates): Point => ({
             x: center.x + wrapLongitude(lng - region.longitude) * RADIANS_PER_DEGREE * pixelsPerRadian,
             y: center.y + (convertToMercatorY(lat) - centerMercatorY) * pixelsPerRadian,
         }),
-        unprojectPoint: ({x, y}: Point): MapCoordinate => ({
+        unprojectPoint: ({x, y}: Point): Coordinates => ({
             lat: Math.atan(Math.sinh(-centerMercatorY - (y - center.y) / pixelsPerRadian)) / RADIANS_PER_DEGREE,
             lng: wrapLongitude(region.longitude + (x - center.x) / pixelsPerRadian / RADIANS_PER_DEGREE),
         }),

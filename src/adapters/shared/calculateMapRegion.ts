@@ -1,4 +1,5 @@
-import type {MapCircle, MapCoordinate, MapProps} from '../MapAdapter';
+import type {Coordinates} from '../../entities/Address';
+import type {MapCircle, MapProps} from '../MapAdapter';
 
 /** A center and the spans, in degrees, that must be visible around it. */
 export interface MapRegion {
@@ -23,7 +24,7 @@ export function wrapLongitude(longitude: number): number {
     return longitude - 360 * Math.floor((longitude + 180) / 360);
 }
 
-function listCircleCorners({center, radiusKm}: MapCircle): MapCoordinate[] {
+function listCircleCorners({center, radiusKm}: MapCircle): Coordinates[] {
     const latitudeRadius = radiusKm / KM_PER_DEGREE;
     const longitudeRadius = latitudeRadius / Math.cos((center.lat * Math.PI) / 180);
     return [

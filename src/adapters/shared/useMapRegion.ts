@@ -1,13 +1,14 @@
 import {useState} from 'react';
 import {shallow} from 'zustand/shallow';
 
-import type {MapCoordinate, MapProps} from '../MapAdapter';
+import type {Coordinates} from '../../entities/Address';
+import type {MapProps} from '../MapAdapter';
 import {calculateMapRegion} from './calculateMapRegion';
 
 /** About 10 m. A form may round the coordinate before it passes it back. */
 const PIN_TOLERANCE_DEGREES = 0.0001;
 
-function isSamePosition(first: MapCoordinate, second: MapCoordinate): boolean {
+function isSamePosition(first: Coordinates, second: Coordinates): boolean {
     return Math.hypot(first.lat - second.lat, first.lng - second.lng) < PIN_TOLERANCE_DEGREES;
 }
 
@@ -17,14 +18,14 @@ export function useMapRegion(props: MapProps) {
     const contentRegion = calculateMapRegion(props);
     const [region, setRegion] = useState(contentRegion);
     // A list, because the parent may render once more with the previous pick before it passes the latest one.
-    const [pickedCoordinates, setPickedCoordinates] = useState<MapCoordinate[]>([]);
+    const [pickedCoordinates, setPickedCoordinates] = useState<Coordinates[]>([]);
 
     const isPinPicked = pin && pickedCoordinates.some(coordinate => isSamePosition(coordinate, pin.coordinate));
     if (!isPinPicked && !shallow(region, contentRegion)) {
         setRegion(contentRegion);
     }
 
-    function movePin(coordinate: MapCoordinate) {
+    function movePin(coordinate: Coordinates) {
         if (pin) {
             setPickedCoordinates(previous => [...previous, coordinate]);
             pin.onChange(coordinate);
