@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#0F1714</color>
+    <color name="primary">#7FD6AE</color>
+</resources>
