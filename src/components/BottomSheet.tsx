@@ -31,12 +31,15 @@ export function BottomSheet({title, isVisible, onClose, children, footer}: Botto
         <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
             <SafeAreaProvider style={{backgroundColor: colors.scrim}}>
                 <ConfirmProvider>
-                    <KeyboardAvoider>
+                    <KeyboardAvoider isInNativeModal>
                         <SafeAreaView edges={['top']} style={styles.container}>
                             <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
                             <EntryAnimation
                                 offset={spacing.xxl}
-                                style={[styles.sheet, {backgroundColor: colors.background}]}>
+                                style={[
+                                    styles.sheet,
+                                    {backgroundColor: colors.background, boxShadow: `0 0 0 1px ${colors.divider}`},
+                                ]}>
                                 <SafeAreaView
                                     edges={['bottom', 'left', 'right']}
                                     onAccessibilityEscape={onClose}

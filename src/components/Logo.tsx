@@ -10,7 +10,7 @@ interface LogoProps {
 
 export function Logo({size = 52, hasWordmark, tone}: LogoProps) {
     return (
-        <Row accessible role="img" aria-label="Gleanway" gap="xs">
+        <Row accessible role="img" aria-label="Gleanway" gap="sm">
             <LogoArt width={size} height={size} viewBox="0 0 96 96" />
             {hasWordmark && (
                 <Text variant="headline" tone={tone}>

@@ -51,7 +51,12 @@ export function Screen({
             {banner}
             <View style={screenStyles.fill}>
                 {isScrollable ? (
-                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={screenStyles.content}>
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={[
+                            screenStyles.content,
+                            floatingButton ? screenStyles.floatingButtonClearance : null,
+                        ]}>
                         {children}
                     </ScrollView>
                 ) : (

@@ -1,6 +1,8 @@
+import {Pressable, StyleSheet, View} from 'react-native';
 import {Switch} from 'react-native-paper';
 
-import {spacing} from '../styles/tokens';
+import {screenStyles} from '../styles/screenStyles';
+import {CARD_PADDING} from './Card';
 import {ListRow, type ListRowProps} from './ListRow';
 
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'isDisabled'> {
@@ -8,19 +10,30 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
     onChange: (value: boolean) => void;
 }
 
+/** The text extends the switch's touch target. Assistive technology gets only the switch as a control. */
 export function SwitchRow({value, onChange, isDisabled, ...rowProps}: SwitchRowProps) {
     return (
-        <ListRow
-            {...rowProps}
-            trailing={
-                <Switch
-                    aria-label={rowProps.title}
-                    value={value}
-                    disabled={isDisabled}
-                    hitSlop={spacing.md}
-                    onValueChange={onChange}
-                />
-            }
-        />
+        <View style={styles.row}>
+            <Pressable
+                accessible={false}
+                tabIndex={-1}
+                disabled={isDisabled}
+                onPress={() => onChange(!value)}
+                style={screenStyles.fill}>
+                <ListRow {...rowProps} />
+            </Pressable>
+            <Switch
+                aria-label={rowProps.title}
+                value={value}
+                disabled={isDisabled}
+                onValueChange={onChange}
+                style={styles.switch}
+            />
+        </View>
     );
 }
+
+const styles = StyleSheet.create({
+    row: {flexDirection: 'row', alignItems: 'center', paddingRight: CARD_PADDING},
+    switch: {alignSelf: 'center'},
+});

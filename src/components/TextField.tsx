@@ -77,9 +77,6 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.md,
         fontFamily: textStyles.input.fontFamily,
         fontSize: textStyles.input.fontSize,
-        // The frame draws the focus indicator.
-        outlineStyle: 'solid',
-        outlineWidth: 0,
     },
     multiline: {minHeight: 104, paddingTop: spacing.md, textAlignVertical: 'top'},
 });

@@ -15,11 +15,13 @@ import {ToastStoreContext} from './useToast';
 interface UiProviderProps {
     /** The same store for every screen. */
     toastStore: ToastStore;
+    /** Lets the user leave a failed screen that draws its own close button. */
+    onCloseScreen?: () => void;
     children: ReactNode;
 }
 
 /** Wraps each screen's React root. Paper draws its own icons with the installed material-design-icons package. */
-export function UiProvider({toastStore, children}: UiProviderProps) {
+export function UiProvider({toastStore, onCloseScreen, children}: UiProviderProps) {
     const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
 
     return (
@@ -28,7 +30,7 @@ export function UiProvider({toastStore, children}: UiProviderProps) {
                 <PaperProvider theme={theme}>
                     <ToastStoreContext value={toastStore}>
                         <ConfirmProvider>
-                            <ErrorBoundary>{children}</ErrorBoundary>
+                            <ErrorBoundary onCloseScreen={onCloseScreen}>{children}</ErrorBoundary>
                         </ConfirmProvider>
                         <ToastHost />
                     </ToastStoreContext>
