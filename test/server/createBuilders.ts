@@ -24,10 +24,10 @@ export interface TestOrganization {
 }
 
 /** Builders that create data through the real operations. */
-export function createBuilders(dependencies: Dependencies) {
+export function createBuilders(dependencies: Dependencies, generateSignInPhone = generatePhone) {
     /** A user who has verified a phone number and has not completed Role Setup. */
     async function createSignedInUser(): Promise<TestUser> {
-        const phone = generatePhone();
+        const phone = generateSignInPhone();
         const {uid} = await dependencies.auth.createUser({phoneNumber: phone});
         return {...createActor(dependencies, uid), phone};
     }

@@ -1,0 +1,8 @@
+import {startServices} from './stack/startServices';
+import {withSupervisor} from './stack/withSupervisor';
+
+void withSupervisor(async supervisor => {
+    await startServices(supervisor);
+    const args = ['playwright', 'test', '--config', 'dev/screenshots', ...process.argv.slice(2)];
+    return supervisor.runCommand({command: 'npx', args});
+});
