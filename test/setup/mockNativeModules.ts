@@ -4,7 +4,10 @@ jest.mock('@react-native-async-storage/async-storage', () => require('@react-nat
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated', () => ({
+    ...require('react-native-reanimated/mock'),
+    useReducedMotion: () => false,
+}));
 
 // expo-image publishes no mock. React Native's Image takes the same source and accessibility props.
 jest.mock('expo-image', () => ({Image: require('react-native').Image}));
