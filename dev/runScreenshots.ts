@@ -4,5 +4,5 @@ import {withSupervisor} from './stack/withSupervisor';
 void withSupervisor(async supervisor => {
     await startServices(supervisor);
     const args = ['playwright', 'test', '--config', 'dev/screenshots', ...process.argv.slice(2)];
-    return supervisor.runCommand({command: 'npx', args});
+    return (await supervisor.runCommand({command: 'npx', args})) ? 0 : 1;
 });
