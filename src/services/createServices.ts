@@ -3,6 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import {AppState} from 'react-native';
 import type {Adapters} from '../adapters/Adapters';
 import type {AppConfig} from '../adapters/AppConfig';
+import {createAccountService} from './createAccountService';
 import {createDataServices} from './createDataServices';
 import {createFirebaseClient} from './createFirebaseClient';
 
@@ -10,6 +11,7 @@ import {createFirebaseClient} from './createFirebaseClient';
 export function createServices(adapters: Adapters, config: AppConfig) {
     const firebase = createFirebaseClient(config, adapters.authPersistence);
     const dataServices = createDataServices(firebase, createAsyncStorage('queryCache'));
+    const account = createAccountService(dataServices, () => adapters.pushToken.getToken());
 
     NetInfo.addEventListener(({isConnected}) => dataServices.setNetworkConnected(isConnected !== false));
     AppState.addEventListener('change', appState => {
@@ -20,7 +22,7 @@ export function createServices(adapters: Adapters, config: AppConfig) {
         }
     });
 
-    return {...dataServices, adapters};
+    return {...dataServices, account, adapters};
 }
 
 export type Services = ReturnType<typeof createServices>;

@@ -1,8 +1,9 @@
-import type {NoProps, ScreenDefinitions} from '../../navigation/ScreenDefinition';
+import type {Address} from '../../entities/Address';
+import type {ScreenDefinitions} from '../../navigation/ScreenDefinition';
 import {PickerScreen} from './PickerScreen';
 
 export type AddressScreenProps = {
-    'Address/Picker': NoProps;
+    'Address/Picker': {title: string; address?: Address | null; onSelect: (address: Address) => void};
 };
 
 export const addressScreens: ScreenDefinitions<AddressScreenProps> = {

@@ -7,7 +7,7 @@ import {WelcomeScreen} from './WelcomeScreen';
 export type OnboardingScreenProps = {
     'Onboarding/Launch': NoProps;
     'Onboarding/Welcome': NoProps;
-    'Onboarding/SignIn': NoProps;
+    'Onboarding/SignIn': {isNewAccount?: boolean};
     'Onboarding/RoleSetup': NoProps;
 };
 

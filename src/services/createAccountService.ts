@@ -1,0 +1,59 @@
+import {deleteUser, signInWithCustomToken, signOut} from 'firebase/auth';
+import {doc, updateDoc} from 'firebase/firestore';
+import type {Preferences} from '../entities/User';
+import {withTimeout} from '../utils/withTimeout';
+import {awaitAuthCall} from './awaitAuthCall';
+import type {DataServices} from './createDataServices';
+import {createTimeoutError} from './createOperationCaller';
+import {selectIsOffline} from '../stores/createConnectionStore';
+
+const CLEAR_PUSH_TOKEN_TIMEOUT_MS = 3_000;
+
+/** Firebase Auth, and the fields of the user's own document that the client may write. */
+export function createAccountService(
+    {firebase: {auth, firestore}, session, connection}: DataServices,
+    getPushToken: () => Promise<string>,
+) {
+    async function clearPushToken() {
+        const {user} = session.getState();
+        // The stored token can belong to another device of the same user.
+        if (!user || user.pushToken !== (await getPushToken())) {
+            return;
+        }
+        const write = updateDoc(doc(firestore, 'users', user.id), {pushToken: null});
+        await withTimeout(write, CLEAR_PUSH_TOKEN_TIMEOUT_MS, () => createTimeoutError('clearPushToken'));
+    }
+
+    return {
+        signIn: (customToken: string) => awaitAuthCall('signIn', signInWithCustomToken(auth, customToken)),
+
+        /** The E.164 number that receives the sign-in codes. It can differ from the profile's contact number. */
+        async getSignInPhone(): Promise<string | null> {
+            await auth.authStateReady();
+            return auth.currentUser?.phoneNumber ?? null;
+        },
+
+        /** Offline, the push token stays on the server until the next account registers it. */
+        async signOut(): Promise<void> {
+            if (!selectIsOffline(connection.getState())) {
+                await clearPushToken().catch((error: unknown) => {
+                    console.warn(`Push token was not cleared: error=${String(error)}`);
+                });
+            }
+            await signOut(auth);
+        },
+
+        /** Rejects with the code `unauthenticated` when Firebase requires a recent sign-in. */
+        async deleteAccount(): Promise<void> {
+            await auth.authStateReady();
+            if (auth.currentUser) {
+                await awaitAuthCall('deleteUser', deleteUser(auth.currentUser));
+            }
+        },
+
+        /** The session reflects the change at once. The promise settles when the server has answered. */
+        updatePreference<Name extends keyof Preferences>(userId: string, name: Name, value: Preferences[Name]) {
+            return updateDoc(doc(firestore, 'users', userId), {[`preferences.${name}`]: value});
+        },
+    };
+}
