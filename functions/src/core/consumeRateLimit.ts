@@ -8,14 +8,18 @@ export interface RateLimit {
     userMessage: string;
 }
 
+function getRateLimitReference({collections}: TransactionContext, limit: RateLimit, subjectId: string) {
+    return collections.rateLimits.doc(`${limit.name}_${subjectId}`);
+}
+
 /** Counts one use by `subjectId` in a fixed window. The count is rolled back if the transaction is later refused. */
 export async function consumeRateLimit(
     context: TransactionContext,
     limit: RateLimit,
     subjectId: string,
 ): Promise<void> {
-    const {collections, documents, now} = context;
-    const reference = collections.rateLimits.doc(`${limit.name}_${subjectId}`);
+    const {documents, now} = context;
+    const reference = getRateLimitReference(context, limit, subjectId);
     const stored = await documents.get(reference);
     const record = stored && stored.expiresAt > now ? stored : {count: 0, expiresAt: now + limit.windowMs};
 
@@ -26,4 +30,13 @@ export async function consumeRateLimit(
         });
     }
     documents.set(reference, {...record, count: record.count + 1});
+}
+
+/** Undoes one committed `consumeRateLimit`. */
+export async function refundRateLimit(context: TransactionContext, limit: RateLimit, subjectId: string): Promise<void> {
+    const reference = getRateLimitReference(context, limit, subjectId);
+    const record = await context.documents.get(reference);
+    if (record && record.count > 0) {
+        context.documents.set(reference, {...record, count: record.count - 1});
+    }
 }

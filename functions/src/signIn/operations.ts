@@ -1,3 +1,5 @@
 import type {OperationHandlers} from '../core/defineOperation';
+import {sendSignInCode} from './sendSignInCode';
+import {verifySignInCode} from './verifySignInCode';
 
-export const signInHandlers = {} satisfies Partial<OperationHandlers>;
+export const signInHandlers = {sendSignInCode, verifySignInCode} satisfies Partial<OperationHandlers>;

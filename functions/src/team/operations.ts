@@ -1,4 +1,6 @@
 import type {OperationHandlers} from '../core/defineOperation';
 import {createInvite} from './createInvite';
+import {revokeInvite} from './revokeInvite';
+import {transferAdminRole} from './transferAdminRole';
 
-export const teamHandlers = {createInvite} satisfies Partial<OperationHandlers>;
+export const teamHandlers = {createInvite, revokeInvite, transferAdminRole} satisfies Partial<OperationHandlers>;
