@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
 import {useAppTheme} from '../styles/theme';
-import {DISABLED_OPACITY, sizes, spacing} from '../styles/tokens';
-import {CARD_PADDING} from './Card';
+import {DISABLED_OPACITY} from '../styles/tokens';
 import {Icon} from './Icon';
+import {ROW_LAYOUT} from './ListRow';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -43,14 +43,7 @@ export function CheckboxRow({label, description, value, onChange, isDisabled}: C
 }
 
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.md,
-        minHeight: sizes.touchTarget,
-        paddingHorizontal: CARD_PADDING,
-        paddingVertical: spacing.md,
-    },
+    row: ROW_LAYOUT,
     texts: {flex: 1},
     disabled: {opacity: DISABLED_OPACITY},
 });

@@ -8,6 +8,16 @@ import {IconCircle} from './IconCircle';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
+/** The layout that every row of a RowGroup shares. */
+export const ROW_LAYOUT = {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: spacing.md,
+} as const;
+
 export interface ListRowProps {
     title: string;
     subtitle?: string;
@@ -98,15 +108,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center'},
-    content: {
-        flex: 1,
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.md,
-        minHeight: sizes.touchTarget,
-        paddingHorizontal: CARD_PADDING,
-        paddingVertical: spacing.md,
-    },
+    content: {...ROW_LAYOUT, flex: 1},
     texts: {flex: 1},
     titleLine: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md},
     shrinking: {flexShrink: 1},

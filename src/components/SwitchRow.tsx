@@ -22,18 +22,11 @@ export function SwitchRow({value, onChange, isDisabled, ...rowProps}: SwitchRowP
                 style={screenStyles.fill}>
                 <ListRow {...rowProps} />
             </Pressable>
-            <Switch
-                aria-label={rowProps.title}
-                value={value}
-                disabled={isDisabled}
-                onValueChange={onChange}
-                style={styles.switch}
-            />
+            <Switch aria-label={rowProps.title} value={value} disabled={isDisabled} onValueChange={onChange} />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center', paddingRight: CARD_PADDING},
-    switch: {alignSelf: 'center'},
 });
