@@ -1,6 +1,6 @@
 import type {Area} from '../../functions/src/geocoding/GeocoderIndex';
 import {buildNameKey} from '../../functions/src/geocoding/tokenizeAddress';
-import {COUNTRY_ALIASES} from './aliases';
+import {COUNTRY_ALIASES, STATE_ABBREVIATIONS} from './aliases';
 import type {ZipCode} from './readZipCodes';
 import {NON_US_REGIONS} from './regions';
 
@@ -20,7 +20,7 @@ export function buildAreasByKey(zipCodes: ZipCode[], countryCodes: Set<string>):
     }
 
     for (const [regionCode, stateName] of new Map(zipCodes.map(zip => [zip.regionCode, zip.stateName]))) {
-        addArea({countryCode: 'US', regionCode}, [regionCode, stateName]);
+        addArea({countryCode: 'US', regionCode}, [regionCode, stateName, ...(STATE_ABBREVIATIONS[regionCode] ?? [])]);
     }
     for (const {countryCode, regionCode, name} of NON_US_REGIONS) {
         addArea({countryCode, regionCode}, [regionCode, name]);

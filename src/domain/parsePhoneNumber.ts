@@ -33,11 +33,13 @@ export function parsePhoneNumber(text: string, countryCode: string): ParsedPhone
     if (text.length > MAX_TEXT_LENGTH) {
         return null;
     }
-    const {numberText, extension} = splitPhoneText(text);
+    const {numberText, extension: suffixExtension} = splitPhoneText(text);
     const phoneNumber = parsePhoneNumberFromString(numberText, buildParseOptions(countryCode));
-    if (!phoneNumber?.isValid() || phoneNumber.ext) {
+    if (!phoneNumber?.isValid()) {
         return null;
     }
+    // The library also recognizes extension labels in other languages.
+    const extension = suffixExtension ?? phoneNumber.ext;
     return extension ? {e164: phoneNumber.number, extension} : {e164: phoneNumber.number};
 }
 

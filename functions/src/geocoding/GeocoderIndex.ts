@@ -55,3 +55,8 @@ export function findLocalities(index: GeocoderIndex, key: string): Locality[] {
 export function findAreas(index: GeocoderIndex, key: string): Area[] {
     return Object.hasOwn(index.areasByKey, key) ? (index.areasByKey[key] ?? []) : [];
 }
+
+export function findZipLocality(index: GeocoderIndex, postalCode: string | undefined): Locality | undefined {
+    // A spreadsheet removes the leading zeros of a ZIP code.
+    return postalCode ? findLocalities(index, postalCode.padStart(5, '0'))[0] : undefined;
+}

@@ -1,9 +1,9 @@
 import type {GeocodeCandidate} from '../../../src/entities/Address';
 import {findNearestLocality} from './findNearestLocality';
-import type {GeocoderIndex, Locality} from './GeocoderIndex';
+import {findZipLocality, type GeocoderIndex, type Locality} from './GeocoderIndex';
 import {isInArea} from './matchTown';
 import {parseAddress} from './parseAddress';
-import {findZipLocality, resolveLocalities} from './resolveLocalities';
+import {resolveLocalities} from './resolveLocalities';
 import {tokenizeAddress, type Token} from './tokenizeAddress';
 
 const MAX_TEXT_LENGTH = 500;
@@ -39,7 +39,9 @@ function buildLabel(index: GeocoderIndex, locality: Locality, localities: Locali
         return `${locality.town} ${locality.key}`;
     }
     const hasDuplicateLabel = localities.some(other => other !== locality && other.town === locality.town);
-    const isLandmark = (other: Locality) => other.town !== locality.town && other.population >= MIN_LANDMARK_POPULATION;
+    // US reference points are ZIP codes, which have no population.
+    const isLandmark = (other: Locality) =>
+        other.town !== locality.town && (other.countryCode === 'US' || other.population >= MIN_LANDMARK_POPULATION);
     const landmark = hasDuplicateLabel ? findNearestLocality(index, locality, isLandmark) : null;
     return landmark ? `${locality.town} (near ${landmark.town.replace(/,.*/, '')})` : locality.town;
 }

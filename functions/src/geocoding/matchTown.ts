@@ -1,4 +1,11 @@
-import {findAreas, findLocalities, type Area, type GeocoderIndex, type Locality} from './GeocoderIndex';
+import {
+    findAreas,
+    findLocalities,
+    findZipLocality,
+    type Area,
+    type GeocoderIndex,
+    type Locality,
+} from './GeocoderIndex';
 import {hasDigit, type AddressParse} from './parseAddress';
 import {joinTokens, type Token} from './tokenizeAddress';
 
@@ -41,7 +48,8 @@ function isTownPrefix(prefix: Token[], parse: AddressParse, town: Locality, defa
         const canBePostalCode = prefix.length === 1 && lastWord.text.length >= 4;
         return canBePostalCode && (lastWord.segmentIndex > 0 || (isInAddressCountry && town.countryCode !== 'US'));
     }
-    if (STREET_SUFFIXES.has(lastWord.text) || hasDigit(lastWord)) {
+    // A leading suffix starts a street name, as in "Avenue Victor Hugo".
+    if ((STREET_SUFFIXES.has(lastWord.text) && lastWord !== prefix[0]) || hasDigit(lastWord)) {
         return true;
     }
     const hasDutchPostalCode = town.countryCode === 'NL' && /\d{4}[a-z]{2}$/.test(joinTokens(prefix));
@@ -50,12 +58,14 @@ function isTownPrefix(prefix: Token[], parse: AddressParse, town: Locality, defa
 
 /** In "Unknownville, Indiana" and "Indiana 46204", the name is the state and not the town of Indiana, PA. */
 function isAreaName(index: GeocoderIndex, parse: AddressParse, startIndex: number): boolean {
-    if (parse.area || findAreas(index, joinTokens(parse.tokens.slice(startIndex))).length === 0) {
+    const areas = findAreas(index, joinTokens(parse.tokens.slice(startIndex)));
+    if (parse.area || areas.length === 0) {
         return false;
     }
     const previousSegmentIndex = parse.tokens[startIndex - 1]?.segmentIndex;
     const followsStreet = parse.tokens.some(token => token.segmentIndex === previousSegmentIndex && hasDigit(token));
-    return parse.postalCode?.length === 5 || (startIndex > 0 && !followsStreet);
+    const zip = findZipLocality(index, parse.postalCode);
+    return zip ? areas.some(area => isInArea(zip, area)) : startIndex > 0 && !followsStreet;
 }
 
 /** Matches the longest town name at the end of `parse.tokens` that is not part of a street name. */
@@ -66,8 +76,12 @@ export function matchTown(index: GeocoderIndex, parse: AddressParse, defaultCoun
     const firstIndex = Math.max(0, segmentStartIndex, tokens.length - MAX_TOWN_TOKEN_COUNT);
     for (let startIndex = firstIndex; startIndex < tokens.length; startIndex++) {
         const prefix = tokens.slice(segmentStartIndex, startIndex);
+        const leadingZip =
+            prefix.length === 1 ? findZipLocality(index, joinTokens(prefix).match(/^\d{5}$/)?.[0]) : undefined;
         const towns = findLocalities(index, joinTokens(tokens.slice(startIndex))).filter(
-            town => (!area || isInArea(town, area)) && isTownPrefix(prefix, parse, town, defaultCountryCode),
+            town =>
+                (!area || isInArea(town, area)) &&
+                (town.town === leadingZip?.town || isTownPrefix(prefix, parse, town, defaultCountryCode)),
         );
         if (towns.length > 0 && !isAreaName(index, parse, startIndex)) {
             return {parse, towns, startIndex};

@@ -1,5 +1,5 @@
 import {calculateDistanceKm} from '../../../src/domain/calculateDistanceKm';
-import {findLocalities, type GeocoderIndex, type Locality} from './GeocoderIndex';
+import {findZipLocality, type GeocoderIndex, type Locality} from './GeocoderIndex';
 import {hasExplicitArea, isInArea, matchTown, type TownMatch} from './matchTown';
 import {parseAddress, type AddressParse} from './parseAddress';
 import type {Token} from './tokenizeAddress';
@@ -7,11 +7,6 @@ import type {Token} from './tokenizeAddress';
 /** A ZIP code's postal town often differs from the typed suburb, so the two conflict only beyond this distance. */
 const MAX_ZIP_TO_TOWN_KM = 40;
 const MIN_FOREIGN_TOWN_POPULATION = 100_000;
-
-export function findZipLocality(index: GeocoderIndex, postalCode: string | undefined): Locality | undefined {
-    // A spreadsheet removes the leading zeros of a ZIP code.
-    return postalCode ? findLocalities(index, postalCode.padStart(5, '0'))[0] : undefined;
-}
 
 /** Keeps a foreign town only if it is a city larger than every domestic town of that name. */
 function preferDomesticTowns(towns: Locality[], countryCode: string): Locality[] {

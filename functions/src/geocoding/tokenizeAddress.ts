@@ -60,7 +60,7 @@ export function joinTokens(tokens: Token[]): string {
 
 /** Splits an address into normalized words, without the parts that say nothing about its town or ZIP code. */
 export function tokenizeAddress(text: string): Token[] {
-    return foldText(text.replace(/[\n\r\t;|]/g, ','))
+    return foldText(text.replace(/[\n\r\t;|]| - (?=\D)/g, ','))
         .replace(PARENTHESIZED_NOTE, ' ')
         .replace(UNIT_NUMBER, ',')
         .replace(FLOOR_NUMBER, ',')

@@ -8,6 +8,9 @@ function insertNodes(tour: Tour, index: number, nodes: TourNode[]): Tour {
     return extendedTour;
 }
 
+// Exceeds any real detour, so that an index whose neighbors' windows exclude the insertion is tried last.
+const WINDOW_CONFLICT_PENALTY_KM = 100_000;
+
 /** Returns the best insertion of the consecutive `nodes` into `base`, or `incumbent` if none ranks better. */
 function findBestInsertion(
     problem: TourProblem,
@@ -18,14 +21,19 @@ function findBestInsertion(
 ): Solution {
     const firstNode = nodes[0];
     const lastNode = nodes[1] ?? firstNode;
-    const detoursKm = base.tour.map((nextNode, index) => {
-        const previousNode = base.tour[index - 1] ?? problem.startNode;
-        return (
+    const detoursKm: number[] = [];
+    let previousNode = problem.startNode;
+    for (const nextNode of base.tour) {
+        const hasWindowConflict =
+            previousNode.windowStartMinute > firstNode.windowEndMinute ||
+            lastNode.windowStartMinute > nextNode.windowEndMinute;
+        const detourKm =
             getDistanceKm(previousNode, firstNode) +
             getDistanceKm(lastNode, nextNode) -
-            getDistanceKm(previousNode, nextNode)
-        );
-    });
+            getDistanceKm(previousNode, nextNode);
+        detoursKm.push(hasWindowConflict ? detourKm + WINDOW_CONFLICT_PENALTY_KM : detourKm);
+        previousNode = nextNode;
+    }
 
     let best = incumbent;
     for (let attempt = 0; attempt < detoursKm.length; attempt++) {

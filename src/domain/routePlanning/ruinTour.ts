@@ -1,7 +1,7 @@
 import type {RandomGenerator} from './createRandomGenerator';
 import {getDistanceKm, type Tour, type TourNode, type TourProblem} from './TourProblem';
 
-const MAX_REMOVED_COUNT = 10;
+const MAX_REMOVED_COUNT = 16;
 const REVERSAL_PROBABILITY = 0.3;
 
 function selectRemovedNodes(problem: TourProblem, nodes: TourNode[], random: RandomGenerator): TourNode[] {

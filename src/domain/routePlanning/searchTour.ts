@@ -9,9 +9,9 @@ import type {Tour, TourProblem} from './TourProblem';
 const RANDOM_SEED = 20_250_101;
 const STEPS_PER_CUBED_PICKUP_COUNT = 100;
 const MIN_STEP_COUNT = 5_000;
-const MAX_STEP_COUNT = 800_000;
+const MAX_STEP_COUNT = 500_000;
 /** The largest accepted deterioration at the start of the search, as a fraction of the best distance. */
-const INITIAL_THRESHOLD_RATIO = 0.15;
+const INITIAL_THRESHOLD_RATIO = 0.5;
 const KM_PER_LATE_MINUTE = 1;
 const KM_PER_COLD_EXCESS_MINUTE = 10;
 
