@@ -1,3 +1,4 @@
 import type {Jobs} from '../jobs/Job';
+import {deleteUnattachedPhotos} from './deleteUnattachedPhotos';
 
-export const photoJobs: Jobs = {};
+export const photoJobs: Jobs = {deleteUnattachedPhotos};

@@ -1,3 +1,4 @@
 import type {OperationHandlers} from '../core/defineOperation';
+import {uploadPhoto} from './uploadPhoto';
 
-export const photoHandlers = {} satisfies Partial<OperationHandlers>;
+export const photoHandlers = {uploadPhoto} satisfies Partial<OperationHandlers>;

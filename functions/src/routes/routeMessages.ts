@@ -34,6 +34,11 @@ export const routeMessages = {
         return {donationId: null, type: 'plan_changed', title: 'Pickup taken off your route', body};
     },
 
+    describeReorder(date: IsoDate): NotificationContent {
+        const body = `Your stops for ${formatMessageDate(date)} are in a new order.`;
+        return {donationId: null, type: 'plan_changed', title: 'Route updated', body};
+    },
+
     describeHandBack(donation: Donation, reason: IssueReason) {
         const body = `${quoteTitle(donation)} needs another driver. Reason: ${ISSUE_REASON_LABELS[reason]}.`;
         return buildMessage(donation, 'needs_attention', 'Pickup handed back', body);

@@ -41,7 +41,11 @@ export const routeOperationSchemas = {
             photo: photoInputSchema.nullable(),
             measurement: measurementSchema.nullable(),
         })
-        .refine(({note, photo}) => note !== '' || photo !== null, {path: ['note'], error: 'Add a photo or a note.'}),
+        .refine(({note, photo}) => note !== '' || photo !== null, {path: ['note'], error: 'Add a photo or a note.'})
+        .refine(({stops}) => stops.length === 1 || stops.every(stop => stop.kind === 'dropoff'), {
+            path: ['stops'],
+            error: 'Only dropoffs can be marked done together.',
+        }),
     failStop: z.object({
         routeId,
         stop: stopReferenceSchema,

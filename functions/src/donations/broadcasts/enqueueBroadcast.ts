@@ -26,11 +26,12 @@ export function getBroadcasts(firestore: Firestore) {
     return getCollection<Broadcast>(firestore, BROADCAST_COLLECTION);
 }
 
+/** Returns the broadcast's id. */
 export function enqueueBroadcast(
     {dependencies, documents, now}: TransactionContext,
     donation: Donation,
     options: Pick<Broadcast, 'type'> & Partial<Pick<Broadcast, 'excludedOrgId' | 'excludedPosition'>>,
-): void {
+): string {
     const reference = getBroadcasts(dependencies.firestore).doc();
     documents.set(reference, {
         id: reference.id,
@@ -42,4 +43,5 @@ export function enqueueBroadcast(
         createdAt: now,
         ...options,
     });
+    return reference.id;
 }
