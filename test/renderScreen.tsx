@@ -6,10 +6,24 @@ import {UiProvider} from '../src/components/UiProvider';
 import {ServicesContext} from '../src/hooks/useServices';
 import {ScreenContext} from '../src/navigation/ScreenContext';
 import {INITIAL_QUERY_STATE} from '../src/stores/createLiveQueryStore';
+import {createQueueStorage} from '../src/stores/stopQueue/createQueueStorage';
+import {createStopQueue} from '../src/stores/stopQueue/createStopQueue';
+import {createMemoryStorage} from './createMemoryStorage';
 import {createFakeAdapters} from './fakeAdapters';
 
 function toQueryState(items, status = 'live') {
     return {status, items, updatedAt: Date.now()};
+}
+
+/** The real queue over a server that never answers, so every entry stays queued. */
+function createUnsentStopQueue({session, connection, adapters}) {
+    const stopQueue = createStopQueue(
+        {session, connection, callOperation: () => new Promise(() => {})},
+        createStore(() => ({routes: undefined})),
+        createQueueStorage(createMemoryStorage(), adapters.fileStorage),
+    );
+    stopQueue.store.setState({isLoaded: true});
+    return stopQueue;
 }
 
 /**
@@ -37,6 +51,7 @@ export function renderScreen(screen: ReactElement, {user = null, queries = [], i
         },
         ...services,
     };
+    fakeServices.stopQueue ??= createUnsentStopQueue(fakeServices);
     const navigation = {
         open: jest.fn(),
         replace: jest.fn(),

@@ -1,5 +1,6 @@
 /** Codes that the server sends. Repeating the same request gives the same refusal. */
-export type RefusalCode = 'invalid-input' | 'forbidden' | 'not-found' | 'conflict' | 'already-claimed';
+const REFUSAL_CODES = ['invalid-input', 'forbidden', 'not-found', 'conflict', 'already-claimed'] as const;
+export type RefusalCode = (typeof REFUSAL_CODES)[number];
 
 /** Codes for which the same request can succeed later. After `timeout` or `unknown` it may already have succeeded. */
 export type TransientCode = 'unauthenticated' | 'rate-limited' | 'unavailable' | 'offline' | 'timeout' | 'unknown';
@@ -32,6 +33,10 @@ export function createInvalidInputError(fieldErrors: FieldErrors): OperationErro
         userMessage: Object.values(fieldErrors)[0] ?? 'Check what you entered.',
         fieldErrors,
     });
+}
+
+export function isRefusal(error: unknown): error is OperationError {
+    return error instanceof OperationError && REFUSAL_CODES.some(code => code === error.details.code);
 }
 
 export function getUserMessage(error: unknown): string {

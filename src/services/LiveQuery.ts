@@ -3,8 +3,11 @@ import {
     doc,
     onSnapshot,
     query,
+    type CollectionReference,
     type Firestore,
     type FirestoreError,
+    type Query,
+    type QueryCompositeFilterConstraint,
     type QueryConstraint,
     type Unsubscribe,
 } from 'firebase/firestore';
@@ -30,11 +33,10 @@ export function getListKeyPrefix(collectionPath: string): string {
     return `${collectionPath}?`;
 }
 
-/** `name` must identify `constraints` within the collection, including their values. */
-export function defineListQuery<Item extends Entity>(
+function defineCollectionQuery<Item extends Entity>(
     collectionPath: string,
     name: string,
-    ...constraints: QueryConstraint[]
+    buildQuery: (source: CollectionReference) => Query,
 ): LiveQuery<Item> {
     return {
         key: getListKeyPrefix(collectionPath) + name,
@@ -44,7 +46,7 @@ export function defineListQuery<Item extends Entity>(
             const items: Item[] = [];
             let emittedItems: Item[] = [];
             return onSnapshot(
-                query(collection(firestore, collectionPath), ...constraints),
+                buildQuery(collection(firestore, collectionPath)),
                 LISTEN_OPTIONS,
                 snapshot => {
                     const changes = snapshot.docChanges();
@@ -63,6 +65,24 @@ export function defineListQuery<Item extends Entity>(
             );
         },
     };
+}
+
+/** `name` must identify `constraints` within the collection, including their values. */
+export function defineListQuery<Item extends Entity>(
+    collectionPath: string,
+    name: string,
+    ...constraints: QueryConstraint[]
+): LiveQuery<Item> {
+    return defineCollectionQuery(collectionPath, name, source => query(source, ...constraints));
+}
+
+/** A list query whose `filter` is an `and` or an `or`. */
+export function defineCompositeListQuery<Item extends Entity>(
+    collectionPath: string,
+    name: string,
+    filter: QueryCompositeFilterConstraint,
+): LiveQuery<Item> {
+    return defineCollectionQuery(collectionPath, name, source => query(source, filter));
 }
 
 /** The result has one item, or none when the document does not exist. */

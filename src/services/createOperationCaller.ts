@@ -16,6 +16,8 @@ export interface CallOptions {
     /** Reuse it for a retry, so that the server applies the request once. */
     requestId: string;
     timeoutMs?: number;
+    /** The request is sent only with this account's ID token. It defaults to the account that is signed in. */
+    userId?: string;
 }
 
 /** Rejects only with an `OperationError`. */
@@ -51,22 +53,33 @@ export function createOperationCaller(
     {auth, functions}: Pick<FirebaseClient, 'auth' | 'functions'>,
     isNetworkConnected: () => boolean,
 ): CallOperation {
-    const callFunction = httpsCallable<OperationPayload>(functions, CALLABLE_NAME);
+    async function sendPayload(payload: OperationPayload, timeout: number, userId?: string): Promise<unknown> {
+        await auth.authStateReady();
+        const expectedUserId = userId ?? auth.currentUser?.uid;
 
-    async function sendPayload(payload: OperationPayload): Promise<unknown> {
+        async function callFunction() {
+            if (auth.currentUser?.uid !== expectedUserId) {
+                throw new OperationError(`Account changed: operation=${payload.operation} userId=${expectedUserId}`, {
+                    code: 'unauthenticated',
+                    userMessage: 'Please sign in again.',
+                });
+            }
+            return (await httpsCallable<OperationPayload>(functions, CALLABLE_NAME, {timeout})(payload)).data;
+        }
+
         try {
-            return (await callFunction(payload)).data;
+            return await callFunction();
         } catch (error) {
             if (toOperationError(payload.operation, error).details.code !== 'unauthenticated' || !auth.currentUser) {
                 throw error;
             }
             // The SDK judges a token's expiry by the device clock, so it can send one that the server rejects.
             await auth.currentUser.getIdToken(true);
-            return (await callFunction(payload)).data;
+            return callFunction();
         }
     }
 
-    return async (operation, input, {requestId, timeoutMs = REQUEST_TIMEOUT_MS}) => {
+    return async (operation, input, {requestId, userId, timeoutMs = REQUEST_TIMEOUT_MS}) => {
         if (!isNetworkConnected()) {
             throw new OperationError(`No network connection: operation=${operation}`, {
                 code: 'offline',
@@ -75,7 +88,7 @@ export function createOperationCaller(
         }
         try {
             // The SDK's own timeout starts only after it has an ID token, and refreshing one can hang too.
-            const result = sendPayload({operation, requestId, input});
+            const result = sendPayload({operation, requestId, input}, timeoutMs, userId);
             return (await withTimeout(result, timeoutMs, () => createTimeoutError(operation))) as never;
         } catch (error) {
             throw toOperationError(operation, error);

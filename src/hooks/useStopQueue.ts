@@ -1,0 +1,15 @@
+import {useMemo} from 'react';
+import {useStore} from 'zustand';
+import {listQueueProblems} from '../domain/listQueueProblems';
+import {isEntryPending} from '../entities/QueueEntry';
+import {useServices} from './useServices';
+
+/** The signed-in account's stop queue. It needs no role, so a removed driver's screens can use it too. */
+export function useStopQueue() {
+    const {store, startRoute, completeStops, failStop, dismissProblem, retryNow, sendAll} = useServices().stopQueue;
+    const {entries, unreadableEntryIds, lastError} = useStore(store);
+    const problems = useMemo(() => listQueueProblems(entries, unreadableEntryIds), [entries, unreadableEntryIds]);
+    const pendingCount = entries.filter(isEntryPending).length;
+
+    return {pendingCount, problems, lastError, startRoute, completeStops, failStop, dismissProblem, retryNow, sendAll};
+}
