@@ -1,5 +1,72 @@
-import {Text} from 'react-native-paper';
+import {useRef, useState} from 'react';
+import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {IconButton} from '../../components/IconButton';
+import {Row} from '../../components/Row';
+import {MediaScreen} from './MediaScreen';
+import type {PhotoSource} from './PhotoSource';
+import {ViewerPage} from './ViewerPage';
 
-export function ViewerScreen() {
-    return <Text>Photo/Viewer</Text>;
+export type ViewerScreenProps = {photos: PhotoSource[]; initialIndex?: number};
+
+export function ViewerScreen({photos, initialIndex = 0}: ViewerScreenProps) {
+    const insets = useSafeAreaInsets();
+    const pageWidth = useWindowDimensions().width - insets.left - insets.right;
+    const isMotionReduced = useReducedMotion();
+    const list = useRef<FlatList<PhotoSource>>(null);
+    const [pageIndex, setPageIndex] = useState(initialIndex);
+    const hasSeveralPhotos = photos.length > 1;
+
+    function showPage(index: number) {
+        list.current?.scrollToIndex({index, animated: !isMotionReduced});
+    }
+
+    const pageButtons = (
+        <Row style={styles.pageButtons}>
+            <IconButton
+                icon="chevron-left"
+                variant="onBrand"
+                accessibilityLabel="Previous photo"
+                isDisabled={pageIndex <= 0}
+                onPress={() => showPage(pageIndex - 1)}
+            />
+            <IconButton
+                icon="chevron-right"
+                variant="onBrand"
+                accessibilityLabel="Next photo"
+                isDisabled={pageIndex >= photos.length - 1}
+                onPress={() => showPage(pageIndex + 1)}
+            />
+        </Row>
+    );
+
+    return (
+        <MediaScreen
+            title={hasSeveralPhotos ? `Photo ${pageIndex + 1} of ${photos.length}` : 'Photo'}
+            footer={hasSeveralPhotos && pageButtons}>
+            <FlatList
+                ref={list}
+                horizontal
+                pagingEnabled
+                tabIndex={0}
+                showsHorizontalScrollIndicator={false}
+                data={photos}
+                initialScrollIndex={initialIndex}
+                contentContainerStyle={styles.pages}
+                getItemLayout={(_, index) => ({index, length: pageWidth, offset: index * pageWidth})}
+                onScroll={event => setPageIndex(Math.round(event.nativeEvent.contentOffset.x / pageWidth))}
+                renderItem={({item, index}) => (
+                    <View style={[styles.pages, {width: pageWidth}]}>
+                        <ViewerPage photo={item} label={`Photo ${index + 1}`} />
+                    </View>
+                )}
+            />
+        </MediaScreen>
+    );
 }
+
+const styles = StyleSheet.create({
+    pages: {height: '100%'},
+    pageButtons: {justifyContent: 'space-between'},
+});

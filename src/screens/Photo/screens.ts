@@ -1,18 +1,15 @@
-import type {NoProps, ScreenDefinitions} from '../../navigation/ScreenDefinition';
-import {CameraScreen} from './CameraScreen';
-import {ViewerScreen} from './ViewerScreen';
+import type {ScreenDefinitions} from '../../navigation/ScreenDefinition';
+import {CameraScreen, type CameraScreenProps} from './CameraScreen';
+import {ViewerScreen, type ViewerScreenProps} from './ViewerScreen';
 
 export type PhotoScreenProps = {
-    'Photo/Camera': NoProps;
-    'Photo/Viewer': NoProps;
+    'Photo/Camera': CameraScreenProps;
+    'Photo/Viewer': ViewerScreenProps;
 };
 
+const MEDIA_SCREEN_OPTIONS = {presentation: 'modal', hasTopBar: false, statusBarStyle: 'light'} as const;
+
 export const photoScreens: ScreenDefinitions<PhotoScreenProps> = {
-    'Photo/Camera': {
-        presentation: 'modal',
-        hasTopBar: false,
-        statusBarStyle: 'light',
-        getComponent: () => CameraScreen,
-    },
-    'Photo/Viewer': {title: 'Photo', presentation: 'modal', hasTopBar: true, getComponent: () => ViewerScreen},
+    'Photo/Camera': {...MEDIA_SCREEN_OPTIONS, getComponent: () => CameraScreen},
+    'Photo/Viewer': {...MEDIA_SCREEN_OPTIONS, getComponent: () => ViewerScreen},
 };
