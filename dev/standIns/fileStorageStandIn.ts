@@ -1,5 +1,5 @@
-import {Asset} from 'expo-asset';
 import {createStore, del, get, keys, set} from 'idb-keyval';
+import {getAssetByID} from 'react-native-web/dist/modules/AssetRegistry';
 
 import type {FileStorageAdapter} from '../../src/adapters/FileStorageAdapter';
 import {STAND_IN_KEYS} from './standInKeys';
@@ -26,7 +26,8 @@ export const fileStorageStandIn: FileStorageAdapter = {
         return base64 === null ? null : `data:image/jpeg;base64,${base64}`;
     },
     async readAsset(asset) {
-        const {uri} = Asset.fromModule(asset);
+        const {httpServerLocation, name, type} = getAssetByID(asset);
+        const uri = `${httpServerLocation}/${name}.${type}`;
         const response = await fetch(uri);
         if (!response.ok) {
             throw new Error(`Asset request failed: uri=${uri} status=${response.status}`);
