@@ -1,12 +1,17 @@
 import {initializeApp} from 'firebase-admin/app';
+import {onDocumentCreated} from 'firebase-functions/firestore';
 import {onCall} from 'firebase-functions/https';
 import type {SecretParam} from 'firebase-functions/params';
 import {onSchedule} from 'firebase-functions/scheduler';
+import {runWith} from 'firebase-functions/v1';
 import {OperationError} from '../../src/entities/OperationError';
+import {cleanUpAccount} from './accounts/deletion/cleanUpAccount';
 import {connectFirebase} from './core/connectFirebase';
 import type {Dependencies, Services} from './core/Dependencies';
 import {getCallerAddress} from './core/getCallerAddress';
 import {toHttpsError} from './core/toHttpsError';
+import {deliverBroadcast} from './donations/broadcasts/deliverBroadcast';
+import {BROADCAST_COLLECTION} from './donations/broadcasts/enqueueBroadcast';
 import {handleRequest} from './handleRequest';
 import {executeJobs} from './jobs/executeJobs';
 import {scheduledJobs} from './jobs/scheduledJobs';
@@ -25,6 +30,22 @@ export function createFunctions(services: Services, secrets: SecretParam[] = [])
                 throw error instanceof OperationError ? toHttpsError(error) : error;
             }
         }),
+
+        onBroadcastCreated: onDocumentCreated(
+            {
+                document: `${BROADCAST_COLLECTION}/{broadcastId}`,
+                secrets,
+                memory: '512MiB',
+                timeoutSeconds: 300,
+                retry: true,
+            },
+            event => deliverBroadcast(dependencies, event.params.broadcastId),
+        ),
+
+        // The second generation of Cloud Functions has no trigger for a deleted user.
+        onUserDeleted: runWith({secrets, memory: '512MB', timeoutSeconds: 540, failurePolicy: true})
+            .auth.user()
+            .onDelete(authUser => cleanUpAccount(dependencies, authUser)),
 
         runScheduledJobs: onSchedule(
             {schedule: 'every 1 minutes', secrets, memory: '512MiB', timeoutSeconds: 300},

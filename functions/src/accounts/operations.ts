@@ -4,6 +4,7 @@ import {joinOrganization} from './joinOrganization';
 import {registerDonor} from './registerDonor';
 import {registerOrganization} from './registerOrganization';
 import {registerPushToken} from './registerPushToken';
+import {updateProfile} from './updateProfile';
 
 export const accountHandlers = {
     checkAccountDeletion,
@@ -11,4 +12,5 @@ export const accountHandlers = {
     registerDonor,
     registerOrganization,
     registerPushToken,
+    updateProfile,
 } satisfies Partial<OperationHandlers>;

@@ -2,13 +2,11 @@ import {accountJobs} from '../accounts/jobs';
 import {donationJobs} from '../donations/jobs';
 import {photoJobs} from '../photos/jobs';
 import {recordJobs} from '../records/jobs';
-import {routeJobs} from '../routes/jobs';
 import {seriesJobs} from '../series/jobs';
 import type {Jobs} from './Job';
 
 export const scheduledJobs: Jobs = {
     ...donationJobs,
-    ...routeJobs,
     ...photoJobs,
     ...seriesJobs,
     ...recordJobs,

@@ -1,6 +1,7 @@
 import {OperationError} from '../../../src/entities/OperationError';
 import type {Member} from '../../../src/entities/Organization';
 import type {TransactionContext} from '../core/runTransaction';
+import {teamMessages} from './teamMessages';
 
 export async function requireMember(
     {collections, documents}: TransactionContext,
@@ -32,12 +33,7 @@ export async function setMemberRole(
 export async function promoteToAdmin(context: TransactionContext, orgId: string, member: Member): Promise<void> {
     const organization = await context.documents.getExisting(context.collections.organizations.doc(orgId));
     await setMemberRole(context, orgId, member, 'npo_admin');
-    context.notifyUsers([member.id], {
-        type: 'plan_changed',
-        donationId: null,
-        title: 'You’re now the admin',
-        body: `You manage the team and settings of ${organization.name}.`,
-    });
+    context.notifyUsers([member.id], teamMessages.describePromotion(organization));
 }
 
 /** The staff member who has been on the team longest, not counting the admin. */

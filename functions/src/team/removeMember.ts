@@ -1,0 +1,20 @@
+import {OperationError} from '../../../src/entities/OperationError';
+import {defineOperation, requireOrgId} from '../core/defineOperation';
+import {endMembership} from './endMembership';
+import {requireMember} from './membership';
+
+export const removeMember = defineOperation<'removeMember'>({
+    roles: ['npo_admin'],
+    async run(context, {memberId}) {
+        const {user} = context;
+        if (memberId === user.id) {
+            throw new OperationError(`Admin cannot remove the own membership: userId=${user.id}`, {
+                code: 'conflict',
+                userMessage: 'You can’t remove yourself. Make another staff member the admin first.',
+            });
+        }
+        const orgId = requireOrgId(user);
+        await endMembership(context, orgId, await requireMember(context, orgId, memberId), user);
+        return null;
+    },
+});
