@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {deleteApp, initializeApp} from 'firebase-admin/app';
 import {emulatorEnvironment} from '../../dev/emulatorEnvironment';
+import {cleanUpAccount} from '../../functions/src/accounts/deletion/cleanUpAccount';
 import {getCollections} from '../../functions/src/core/collections';
 import {connectFirebase} from '../../functions/src/core/connectFirebase';
 import type {Dependencies, Services} from '../../functions/src/core/Dependencies';
@@ -9,7 +10,7 @@ import {scheduledJobs} from '../../functions/src/jobs/scheduledJobs';
 import {createSignInPolicy} from '../../functions/src/signIn/createSignInPolicy';
 import {createFakeGeocoder} from '../createFakeGeocoder';
 import {createActor} from './createActor';
-import {createBuilders} from './createBuilders';
+import {createBuilders, type TestUser} from './createBuilders';
 import {createReaders} from './createReaders';
 import {createFakeClock, createFakePushSender, createFakeSmsSender, START_TIME} from './fakeServices';
 
@@ -56,6 +57,11 @@ export function setUpTestServer(overrides: Partial<Services> = {}) {
         signedOut: createActor(dependencies, null),
         getActor: (userId: string) => createActor(dependencies, userId),
         runJobs: () => executeJobs(dependencies, scheduledJobs),
+        /** Deletes the Auth user and runs the cleanup, since no trigger fires in a test project. */
+        async deleteAccount({id, phone}: TestUser) {
+            await dependencies.auth.deleteUser(id);
+            await cleanUpAccount(dependencies, {uid: id, phoneNumber: phone});
+        },
         /** Deletes all documents and recorded messages, and rewinds the clock. */
         async reset() {
             await clearFirestore(projectId);
