@@ -1,6 +1,7 @@
 import type {NoProps, ScreenDefinitions} from '../../navigation/ScreenDefinition';
 import {CompleteStopScreen} from './CompleteStopScreen';
 import {DaysOffScreen} from './DaysOffScreen';
+import {HandBackScreen} from './HandBackScreen';
 import {ReportIssueScreen} from './ReportIssueScreen';
 import {RouteScreen} from './RouteScreen';
 import {SuggestOrderScreen} from './SuggestOrderScreen';
@@ -9,6 +10,7 @@ export type DriverScreenProps = {
     'Driver/Route': NoProps;
     'Driver/CompleteStop': {routeId: string; stopIds: string[]};
     'Driver/ReportIssue': {routeId: string; stopId: string};
+    'Driver/HandBack': {donationId: string};
     'Driver/DaysOff': NoProps;
     'Driver/SuggestOrder': {routeId: string};
 };
@@ -27,6 +29,7 @@ export const driverScreens: ScreenDefinitions<DriverScreenProps> = {
         hasTopBar: true,
         getComponent: () => ReportIssueScreen,
     },
+    'Driver/HandBack': {title: 'Hand back', presentation: 'modal', hasTopBar: true, getComponent: () => HandBackScreen},
     'Driver/DaysOff': {title: 'Days off', presentation: 'push', hasTopBar: true, getComponent: () => DaysOffScreen},
     'Driver/SuggestOrder': {
         title: 'Suggested order',
