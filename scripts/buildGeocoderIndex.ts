@@ -10,24 +10,15 @@ import {
 } from '../functions/src/geocoding/GeocoderIndex';
 import {buildNameKey} from '../functions/src/geocoding/tokenizeAddress';
 import {calculateDistanceKm} from '../src/domain/calculateDistanceKm';
+import {adjustRuralZipCodes} from './geocoderData/adjustRuralZipCodes';
 import {buildAreasByKey} from './geocoderData/buildAreasByKey';
+import {groupItems} from './geocoderData/groupItems';
 import {readTowns} from './geocoderData/readTowns';
 import {readZipCodes, type ZipCode} from './geocoderData/readZipCodes';
 
 const MAX_DUPLICATE_DISTANCE_KM = 15;
 // A postal town is positioned by its ZIP codes, which can be far from the town's center.
 const MAX_POSTAL_DUPLICATE_DISTANCE_KM = 60;
-
-function groupItems<Item>(items: Item[], getKey: (item: Item) => string): Map<string, Item[]> {
-    const groups = new Map<string, Item[]>();
-    for (const item of items) {
-        const key = getKey(item);
-        const group = groups.get(key) ?? [];
-        group.push(item);
-        groups.set(key, group);
-    }
-    return groups;
-}
 
 function getMedian(values: number[]): number {
     return values.sort((first, second) => first - second)[Math.floor(values.length / 2)] ?? NaN;
@@ -75,7 +66,9 @@ export function buildGeocoderIndex(outputPath: string): void {
     const referencePoints = [...zipCodes, ...towns.filter(town => town.countryCode !== 'US' && !town.isNeighborhood)];
     const index: GeocoderIndex = {
         areasByKey: buildAreasByKey(zipCodes, new Set(towns.map(town => town.countryCode))),
-        localitiesByKeyPrefix: buildShardedTable([...zipCodes, ...namedTowns], locality => getKeyPrefix(locality.key)),
+        localitiesByKeyPrefix: buildShardedTable([...adjustRuralZipCodes(zipCodes, towns), ...namedTowns], locality =>
+            getKeyPrefix(locality.key),
+        ),
         localitiesByCell: buildShardedTable(
             referencePoints.map(locality => ({...locality, key: ''})),
             getCellKey,

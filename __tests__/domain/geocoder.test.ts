@@ -76,6 +76,13 @@ test.each([
     expect(listLabels(text, countryCode)).toEqual([expectedLabel]);
 });
 
+test('positions a large rural ZIP code near its town', () => {
+    const [zipCandidate] = geocoder.geocode('Rosamond, CA 93560');
+    const [townCandidate] = geocoder.geocode('Rosamond, CA');
+
+    expect(calculateDistanceKm(zipCandidate, townCandidate)).toBeLessThan(6);
+});
+
 test('distinguishes a town from the state with the same name by its ZIP code', () => {
     expect(listLabels('12 Main St, Washington 20006')).toEqual(['Washington, DC 20006']);
     expect(listLabels('12 Main St, Washington 98101')).toEqual(['Seattle, WA 98101']);
@@ -89,6 +96,7 @@ test.each([
     '100 Washington Road',
     '100 N Washington, PA',
     '12 Old Salem Ct',
+    '2469 Via Campo, CA',
     '12 Main St, Nowhereville, PA',
     '12 Main St, Nowhereville, Indiana',
     '12 Main St, Nowhereville, OH 15224',

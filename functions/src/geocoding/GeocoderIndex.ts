@@ -1,3 +1,4 @@
+import {calculateBoundingBoxes} from '../../../src/domain/calculateBoundingBoxes';
 import type {Coordinates} from '../../../src/entities/Address';
 
 /** A country, or one of its states or provinces. */
@@ -31,6 +32,18 @@ export function getKeyPrefix(key: string): string {
 /** Identifies a cell of one degree of latitude by one degree of longitude. */
 export function getCellKey({lat, lng}: Coordinates): string {
     return `${Math.floor(lat)},${Math.floor(lng)}`;
+}
+
+export function listCellKeys(center: Coordinates, radiusKm: number): string[] {
+    const cellKeys: string[] = [];
+    for (const box of calculateBoundingBoxes(center, radiusKm)) {
+        for (let lat = Math.floor(box.minLat); lat <= box.maxLat; lat++) {
+            for (let lng = Math.floor(box.minLng); lng <= box.maxLng; lng++) {
+                cellKeys.push(getCellKey({lat, lng}));
+            }
+        }
+    }
+    return cellKeys;
 }
 
 export function encodeShard(localities: Locality[]): string {

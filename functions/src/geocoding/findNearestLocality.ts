@@ -1,20 +1,9 @@
-import {calculateBoundingBoxes, type BoundingBox} from '../../../src/domain/calculateBoundingBoxes';
 import {calculateDistanceKm} from '../../../src/domain/calculateDistanceKm';
 import type {Coordinates} from '../../../src/entities/Address';
-import {getCellKey, readShard, type GeocoderIndex, type Locality} from './GeocoderIndex';
+import {listCellKeys, readShard, type GeocoderIndex, type Locality} from './GeocoderIndex';
 
 // The first radius covers most populated positions and usually reads one cell.
 const SEARCH_RADII_KM = [8, 40, 200];
-
-function listCellKeys(box: BoundingBox): string[] {
-    const cellKeys: string[] = [];
-    for (let lat = Math.floor(box.minLat); lat <= box.maxLat; lat++) {
-        for (let lng = Math.floor(box.minLng); lng <= box.maxLng; lng++) {
-            cellKeys.push(getCellKey({lat, lng}));
-        }
-    }
-    return cellKeys;
-}
 
 export function findNearestLocality(
     index: GeocoderIndex,
@@ -22,8 +11,7 @@ export function findNearestLocality(
     isEligible: (locality: Locality) => boolean = () => true,
 ): Locality | null {
     for (const radiusKm of SEARCH_RADII_KM) {
-        const [nearest] = calculateBoundingBoxes(center, radiusKm)
-            .flatMap(listCellKeys)
+        const [nearest] = listCellKeys(center, radiusKm)
             .flatMap(cellKey => readShard(index.localitiesByCell, cellKey))
             .map(locality => ({locality, distanceKm: calculateDistanceKm(center, locality)}))
             .filter(({locality, distanceKm}) => distanceKm <= radiusKm && isEligible(locality))

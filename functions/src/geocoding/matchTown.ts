@@ -18,6 +18,8 @@ export interface TownMatch {
 
 const MAX_TOWN_TOKEN_COUNT = 7;
 const DIRECTIONS = new Set('n s e w ne nw se sw'.split(' '));
+/** These words precede a street's name, as in "Via Campo" and "Avenue of the Americas". */
+const STREET_PREFIXES = new Set('avenida calle camino de del of paseo rue the via'.split(' '));
 const STREET_SUFFIXES = new Set(
     `alley ave av avenue blvd boulevard cir circle close court crescent ct dr drive expressway highway hwy lane ln loop
     parkway pike pkwy pl place plaza rd road sq square st street ter terrace trail trl turnpike way`.split(/\s+/),
@@ -41,6 +43,9 @@ function isTownPrefix(prefix: Token[], parse: AddressParse, town: Locality, defa
     const lastWord = prefix.filter(token => !DIRECTIONS.has(token.text)).at(-1);
     if (!lastWord) {
         return prefix.length === 0;
+    }
+    if (STREET_PREFIXES.has(lastWord.text)) {
+        return false;
     }
     const isInAddressCountry = town.countryCode === (parse.area?.countryCode ?? defaultCountryCode);
     if (lastWord === prefix[0] && hasDigit(lastWord)) {

@@ -10,6 +10,8 @@ const RANDOM_SEED = 20_250_101;
 const STEPS_PER_CUBED_PICKUP_COUNT = 100;
 const MIN_STEP_COUNT = 5_000;
 const MAX_STEP_COUNT = 500_000;
+/** With cold food, each insertion also evaluates returns to the organization. */
+const COLD_FOOD_STEP_FACTOR = 2;
 /** The largest accepted deterioration at the start of the search, as a fraction of the best distance. */
 const INITIAL_THRESHOLD_RATIO = 0.5;
 const KM_PER_LATE_MINUTE = 1;
@@ -21,7 +23,8 @@ function calculateWeightedCost(cost: RouteCost): number {
 }
 
 export function calculateStepLimit(problem: TourProblem): number {
-    return Math.min(MAX_STEP_COUNT, MIN_STEP_COUNT + STEPS_PER_CUBED_PICKUP_COUNT * problem.pickupNodes.length ** 3);
+    const stepCount = MIN_STEP_COUNT + STEPS_PER_CUBED_PICKUP_COUNT * problem.pickupNodes.length ** 3;
+    return Math.min(MAX_STEP_COUNT, stepCount) * (problem.hasColdFood ? COLD_FOOD_STEP_FACTOR : 1);
 }
 
 /** Ruin and recreate with threshold accepting, which stops after `stepLimit` node evaluations. */
