@@ -15,7 +15,12 @@ function formatClockTime(time: EpochMs, timeZone: string): string {
 /** " EST" when a clock in `timeZone` differs from the device's at `time`, otherwise empty. */
 function formatZoneSuffix(time: EpochMs, timeZone: string): string {
     const zonedTime = DateTime.fromMillis(time, {zone: timeZone});
-    return zonedTime.offset === DateTime.fromMillis(time).offset ? '' : ` ${zonedTime.offsetNameShort}`;
+    if (zonedTime.offset === DateTime.fromMillis(time).offset) {
+        return '';
+    }
+    // Hermes on iOS shortens a name such as "GMT-10" to "GMT", so an offset is formatted here.
+    const name = zonedTime.offsetNameShort;
+    return name && !name.startsWith('GMT') ? ` ${name}` : ` GMT${zonedTime.toFormat('Z')}`;
 }
 
 /** "4:22 PM" */
