@@ -4,7 +4,7 @@ import {foodSchema} from './Donation';
 import type {EpochMs, IsoDate} from './fields';
 import {LIMITS} from './limits';
 
-const MINUTES_PER_DAY = 24 * 60;
+export const MINUTES_PER_DAY = 24 * 60;
 
 export const seriesInputSchema = z
     .object({
@@ -34,6 +34,11 @@ export const seriesInputSchema = z
     });
 export type SeriesInput = z.infer<typeof seriesInputSchema>;
 
+export interface PostedDate {
+    date: IsoDate;
+    donationId: string;
+}
+
 /** `donationSeries/{id}`: a weekly donation. Ending it deletes the document. */
 export interface DonationSeries extends SeriesInput {
     id: string;
@@ -41,6 +46,8 @@ export interface DonationSeries extends SeriesInput {
     address: Address;
     isPaused: boolean;
     skippedDates: IsoDate[];
+    /** The recent and upcoming dates that have a donation. A date leaves the list when the series withdraws it. */
+    postedDates: PostedDate[];
     /** When the scheduled job next posts a date; null while paused. */
     nextPostAt: EpochMs | null;
     createdAt: EpochMs;

@@ -7,7 +7,7 @@ import {resolveDonationInput} from './resolveDonationInput';
 import {postDonation} from './steps/postDonation';
 import {applyDonorEdit} from './updateDonation';
 
-const DONATION_RATE_LIMIT: RateLimit = {
+export const DONATION_RATE_LIMIT: RateLimit = {
     name: 'donations',
     maxCount: LIMITS.donationsPerDay,
     windowMs: DAY_MS,

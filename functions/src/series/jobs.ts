@@ -1,3 +1,4 @@
 import type {Jobs} from '../jobs/Job';
+import {postDueSeries} from './postDueSeries';
 
-export const seriesJobs: Jobs = {};
+export const seriesJobs: Jobs = {postDueSeries};

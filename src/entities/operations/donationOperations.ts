@@ -7,7 +7,8 @@ import {measurementSchema} from '../Measurement';
 import {photoInputSchema} from '../Photo';
 
 const donationId = idSchema;
-const seriesId = idSchema;
+// A posted date's donation id extends the series id, and must still satisfy `idSchema`.
+const seriesId = idSchema.max(64, 'This item could not be identified.');
 
 export const donationOperationSchemas = {
     uploadPhoto: z.object({photo: photoInputSchema}),
