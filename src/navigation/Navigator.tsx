@@ -68,6 +68,10 @@ export class Navigator {
         }
     }
 
+    selectTab(tabName: TabName): void {
+        this.queue.enqueue(() => this.showTab(tabName));
+    }
+
     open(name: ScreenName, props?: object): void {
         this.queue.enqueueOnce(name, async () => {
             const screen = this.createScreen(name, screenDefinitions[name].presentation, props);
@@ -89,7 +93,7 @@ export class Navigator {
         await (presentation === 'modal' ? this.host.dismissModal(screenId) : this.host.pop(screenId));
     }
 
-    private async selectTab(tabName: TabName): Promise<void> {
+    private async showTab(tabName: TabName): Promise<void> {
         const tabRootId = this.findTabRootId(tabName);
         if (!tabRootId) {
             throw new Error(`The current root has no such tab: tabName=${tabName}`);
@@ -114,7 +118,7 @@ export class Navigator {
                 this.open(name, props);
             },
             close,
-            selectTab: tabName => this.queue.enqueue(() => this.selectTab(tabName)),
+            selectTab: tabName => this.selectTab(tabName),
             setTitle: title => this.host.setTitle(screenId, title),
         };
     }
@@ -122,7 +126,8 @@ export class Navigator {
     private createScreen(name: ScreenName, presentation: Presentation, props?: object): ScreenInstance {
         screenCount += 1;
         const id = `${name}#${screenCount}`;
-        const controller = createScreenController(this.createScreenNavigation(id, presentation), isGuarded => {
+        const navigation = this.createScreenNavigation(id, presentation);
+        const controller = createScreenController(navigation, presentation === 'root', isGuarded => {
             // A modal's close actions always arrive as requests; only a stack pops without asking.
             if (presentation === 'push' && this.openScreens.has(id)) {
                 this.host.setBackIntercepted(id, isGuarded);

@@ -16,6 +16,8 @@ export interface ScreenNavigation {
 
 export interface ScreenController {
     navigation: ScreenNavigation;
+    /** True for the first screen of the app or of a tab, which cannot be closed. */
+    isRoot: boolean;
     /** Sends the user's attempts to leave the screen to `onAttempt`. Returns a function that removes the guard. */
     addCloseGuard(onAttempt: () => void): () => void;
     isVisible(): boolean;

@@ -55,6 +55,11 @@ export function createNavigationAdapter(host: NavigationHost): NavigationAdapter
                 showRoot();
             }
         },
+        selectTab(tabName) {
+            if (navigator?.isShowingTabs()) {
+                navigator.selectTab(tabName);
+            }
+        },
         setTabBadge(tabName, count) {
             badgeCounts.set(tabName, count);
             navigator?.setTabBadge(tabName, count);

@@ -2,7 +2,11 @@ import {createStore} from 'zustand/vanilla';
 import type {ScreenController, ScreenNavigation} from './ScreenContext';
 
 /** Holds one screen's visibility and close guards. `onGuardChange` receives whether any guard is active. */
-export function createScreenController(navigation: ScreenNavigation, onGuardChange: (isGuarded: boolean) => void) {
+export function createScreenController(
+    navigation: ScreenNavigation,
+    isRoot: boolean,
+    onGuardChange: (isGuarded: boolean) => void,
+) {
     const visibility = createStore(() => false);
     let closeGuards: (() => void)[] = [];
 
@@ -13,6 +17,7 @@ export function createScreenController(navigation: ScreenNavigation, onGuardChan
 
     const controller: ScreenController = {
         navigation,
+        isRoot,
         addCloseGuard(onAttempt) {
             setCloseGuards([...closeGuards, onAttempt]);
             return () => setCloseGuards(closeGuards.filter(guard => guard !== onAttempt));

@@ -1,0 +1,43 @@
+import {ListRow} from '../../components/ListRow';
+import {RowGroup} from '../../components/RowGroup';
+import {formatQuantity, formatTemperature, formatWeight} from '../../domain/formatQuantity';
+import {formatDayAndTime, formatWindow} from '../../domain/formatTime';
+import {ALLERGEN_LABELS, CATEGORY_LABELS} from '../../domain/labels';
+import type {QuantityUnit} from '../../entities/Donation';
+import type {Measurement} from '../../entities/Measurement';
+import type {UnitSystem} from '../../entities/User';
+import type {DonationDetail} from './useDonationDetail';
+
+function formatMeasurement(measurement: Measurement | null, unit: QuantityUnit, unitSystem: UnitSystem): string {
+    const {quantity = null, weightKg = null, temperatureC = null} = measurement ?? {};
+    return [
+        quantity !== null && formatQuantity(quantity, unit, unitSystem),
+        weightKg !== null && formatWeight(weightKg, unitSystem),
+        temperatureC !== null && formatTemperature(temperatureC, unitSystem),
+    ]
+        .filter(Boolean)
+        .join(' · ');
+}
+
+export function DonationFacts({detail: {donation, user, now}}: {detail: DonationDetail}) {
+    const {unitSystem} = user.preferences;
+    const valuesByLabel = {
+        Pickup: formatWindow(donation, now),
+        'Best before': formatDayAndTime(donation.bestBefore, donation.timeZone, now),
+        Category: CATEGORY_LABELS[donation.category],
+        Allergens: donation.allergens.map(allergen => ALLERGEN_LABELS[allergen]).join(', ') || 'Not stated',
+        Collected: formatMeasurement(donation.collected, donation.unit, unitSystem),
+        Received: formatMeasurement(donation.received, donation.unit, unitSystem),
+        Notes: donation.notes,
+    };
+
+    return (
+        <RowGroup>
+            {Object.entries(valuesByLabel)
+                .filter(([, value]) => value !== '')
+                .map(([label, value]) => (
+                    <ListRow key={label} title={label} value={value} />
+                ))}
+        </RowGroup>
+    );
+}
