@@ -20,7 +20,10 @@ export interface MapCircle {
 }
 
 export interface MapPin {
-    coordinate: Coordinates;
+    /** Null until the user places the pin. */
+    coordinate: Coordinates | null;
+    /** What the camera shows while `coordinate` is null. Without it, the camera shows the world. */
+    fallbackCenter?: Coordinates;
     /** Called when the user taps the map or drags the pin. */
     onChange: (coordinate: Coordinates) => void;
 }

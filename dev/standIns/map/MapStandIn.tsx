@@ -125,7 +125,7 @@ export function MapStandIn(props: MapProps) {
                     </div>
                 );
             })}
-            {pin && (
+            {pin?.coordinate && (
                 <div
                     role="img"
                     aria-label={PIN_LABEL}

@@ -90,7 +90,7 @@ export function NativeMapView(props: MapProps) {
                         {marker.content}
                     </RasterizedMarker>
                 ))}
-                {pin && (
+                {pin?.coordinate && (
                     <RasterizedMarker
                         draggable
                         anchor={PIN_ANCHOR}

@@ -34,11 +34,12 @@ function listCircleCorners({center, radiusKm}: MapCircle): Coordinates[] {
 }
 
 export function calculateMapRegion({markers = [], circle, polyline = [], pin}: MapContent): MapRegion {
+    const pinCenter = pin?.coordinate ?? pin?.fallbackCenter;
     const coordinates = [
         ...markers.map(marker => marker.coordinate),
         ...polyline,
         ...(circle ? listCircleCorners(circle) : []),
-        ...(pin ? [pin.coordinate] : []),
+        ...(pinCenter ? [pinCenter] : []),
     ];
     const [origin] = coordinates;
     if (!origin) {

@@ -20,7 +20,8 @@ export function useMapRegion(props: MapProps) {
     // A list, because the parent may render once more with the previous pick before it passes the latest one.
     const [pickedCoordinates, setPickedCoordinates] = useState<Coordinates[]>([]);
 
-    const isPinPicked = pin && pickedCoordinates.some(coordinate => isSamePosition(coordinate, pin.coordinate));
+    const pinCoordinate = pin?.coordinate;
+    const isPinPicked = pinCoordinate && pickedCoordinates.some(picked => isSamePosition(picked, pinCoordinate));
     if (!isPinPicked && !shallow(region, contentRegion)) {
         setRegion(contentRegion);
     }
