@@ -19,6 +19,8 @@ export interface NavigationAdapter {
      * latest root is restored when Android recreates the activity.
      */
     setRoot(root: NavigationRoot): void;
+    /** Closes all modals and shows the first screen of the tab. Does nothing unless a role's tabs are shown. */
+    selectTab(tabName: TabName): void;
     /** A count of 0 removes the badge. The count is kept across `setRoot` calls. */
     setTabBadge(tabName: TabName, count: number): void;
     /**
