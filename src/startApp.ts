@@ -4,13 +4,16 @@ import type {NavigationRoot} from './adapters/NavigationAdapter';
 import {createToastStore} from './components/createToastStore';
 import {createScreenWrapper} from './createScreenWrapper';
 import {createServices} from './services/createServices';
+import {startNotifications} from './services/notifications/startNotifications';
+import {selectIsOffline} from './stores/createConnectionStore';
 import type {Session} from './stores/createSessionStore';
 
 /** Null keeps the current root: the launch screen at start-up, or the sign-in form while the profile loads. */
-function getNavigationRoot(session: Session): NavigationRoot | null {
+function getNavigationRoot(session: Session, isOffline: boolean): NavigationRoot | null {
     switch (session.status) {
         case 'loading':
-            return null;
+            // The launch screen explains a profile that cannot be loaded, and offers Retry.
+            return isOffline ? {screenName: 'Onboarding/Launch'} : null;
         case 'signedOut':
             return {screenName: 'Onboarding/Welcome'};
         case 'needsRole':
@@ -24,11 +27,15 @@ export function startApp(adapters: Adapters, config: AppConfig): void {
     const services = createServices(adapters, config);
     const toastStore = createToastStore();
 
-    adapters.navigation.registerScreens(createScreenWrapper(services, toastStore));
-    services.session.subscribe(session => {
-        const root = getNavigationRoot(session);
+    function updateRoot() {
+        const root = getNavigationRoot(services.session.getState(), selectIsOffline(services.connection.getState()));
         if (root) {
             adapters.navigation.setRoot(root);
         }
-    });
+    }
+
+    adapters.navigation.registerScreens(createScreenWrapper(services, toastStore));
+    services.session.subscribe(updateRoot);
+    services.connection.subscribe(updateRoot);
+    startNotifications(services);
 }

@@ -1,11 +1,12 @@
 import {deleteUser, signInWithCustomToken, signOut} from 'firebase/auth';
 import {doc, updateDoc} from 'firebase/firestore';
 import type {Preferences} from '../entities/User';
+import {selectIsOffline} from '../stores/createConnectionStore';
+import {logFailure} from '../utils/logFailure';
 import {withTimeout} from '../utils/withTimeout';
 import {awaitAuthCall} from './awaitAuthCall';
 import type {DataServices} from './createDataServices';
 import {createTimeoutError} from './createOperationCaller';
-import {selectIsOffline} from '../stores/createConnectionStore';
 
 const CLEAR_PUSH_TOKEN_TIMEOUT_MS = 3_000;
 
@@ -28,17 +29,12 @@ export function createAccountService(
         signIn: (customToken: string) => awaitAuthCall('signIn', signInWithCustomToken(auth, customToken)),
 
         /** The E.164 number that receives the sign-in codes. It can differ from the profile's contact number. */
-        async getSignInPhone(): Promise<string | null> {
-            await auth.authStateReady();
-            return auth.currentUser?.phoneNumber ?? null;
-        },
+        getSignInPhone: () => auth.currentUser?.phoneNumber ?? null,
 
         /** Offline, the push token stays on the server until the next account registers it. */
         async signOut(): Promise<void> {
             if (!selectIsOffline(connection.getState())) {
-                await clearPushToken().catch((error: unknown) => {
-                    console.warn(`Push token was not cleared: error=${String(error)}`);
-                });
+                await logFailure('clearPushToken', clearPushToken());
             }
             await signOut(auth);
         },

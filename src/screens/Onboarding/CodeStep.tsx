@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {Button, type ButtonVariant} from '../../components/Button';
 import {FormScreen} from '../../components/FormScreen';
 import {Row} from '../../components/Row';
@@ -7,9 +6,9 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {TextField} from '../../components/TextField';
 import {normalizeNumericText} from '../../domain/normalizeNumericText';
 import {LIMITS} from '../../entities/limits';
-import {fontFamilies} from '../../styles/typography';
 import {ConnectionBanner} from '../shared/ConnectionBanner';
 import {formatPhoneText} from '../shared/phoneText';
+import {codeStyles} from './codeStyles';
 import {isConnectionError} from './isConnectionError';
 import {ResendButton} from './ResendButton';
 import {useCodeVerification, type Verification} from './useCodeVerification';
@@ -60,7 +59,7 @@ export function CodeStep({phone, title, submitLabel, submitVariant, onVerified, 
                 autoComplete="sms-otp"
                 textContentType="oneTimeCode"
                 autoFocus
-                inputStyle={styles.code}
+                inputStyle={codeStyles.input}
             />
             <Row shouldWrap gap="sm">
                 <ResendButton phone={phone} onSent={() => changeCode('')} />
@@ -69,7 +68,3 @@ export function CodeStep({phone, title, submitLabel, submitVariant, onVerified, 
         </FormScreen>
     );
 }
-
-const styles = StyleSheet.create({
-    code: {fontFamily: fontFamilies.bold, fontSize: 28, letterSpacing: 10, textAlign: 'center'},
-});

@@ -16,21 +16,21 @@ export function LaunchScreen() {
 
     const footer = isBlocked && (
         <>
-            <Button label="Retry" icon="refresh" variant="accent" onPress={() => void reconnect()} />
-            <Button label="Sign out" variant="onBrand" onPress={() => void account.signOut()} />
+            <Button label="Retry" icon="refresh" onPress={() => void reconnect()} />
+            <Button label="Sign out" variant="text" onPress={() => void account.signOut()} />
         </>
     );
 
     return (
-        <Screen background="brand" isScrollable footer={footer}>
+        <Screen isScrollable footer={footer}>
             <Stack style={styles.content}>
-                <Logo size={112} />
+                <Logo size={96} />
                 {isBlocked && (
                     <>
-                        <Text role="heading" variant="headline" tone="onBrand" isCentered>
+                        <Text role="heading" variant="headline" isCentered>
                             We can’t reach Gleanway
                         </Text>
-                        <Text tone="onBrandSecondary" isCentered>
+                        <Text tone="secondary" isCentered>
                             You’re signed in, but your account isn’t saved on this phone yet. It will open as soon as
                             you’re back online.
                         </Text>
