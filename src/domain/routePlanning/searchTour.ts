@@ -7,11 +7,11 @@ import {ruinTour} from './ruinTour';
 import type {Tour, TourProblem} from './TourProblem';
 
 const RANDOM_SEED = 20_250_101;
-const STEPS_PER_CUBED_PICKUP_COUNT = 100;
+const STEPS_PER_CUBED_PICKUP_COUNT = 150;
 const MIN_STEP_COUNT = 5_000;
-const MAX_STEP_COUNT = 500_000;
+const MAX_STEP_COUNT = 700_000;
 /** With cold food, each insertion also evaluates returns to the organization. */
-const COLD_FOOD_STEP_FACTOR = 2;
+const COLD_FOOD_STEP_FACTOR = 1.5;
 /** The largest accepted deterioration at the start of the search, as a fraction of the best distance. */
 const INITIAL_THRESHOLD_RATIO = 0.5;
 const KM_PER_LATE_MINUTE = 1;
