@@ -5,33 +5,14 @@ import {Pressable, View} from 'react-native';
 import type {DeviceAdapters} from '../src/adapters/Adapters';
 import type {ViewfinderProps} from '../src/adapters/CameraAdapter';
 import type {DateTimePickerProps} from '../src/adapters/DateTimePickerAdapter';
-import type {LocalNotification} from '../src/adapters/LocalNotificationAdapter';
 import type {MapProps} from '../src/adapters/MapAdapter';
-import type {PermissionStatus} from '../src/adapters/PermissionStatus';
 import {createLinkAdapter} from '../src/adapters/shared/createLinkAdapter';
-import {createTapDispatcher} from '../src/adapters/shared/createTapDispatcher';
 import type {SharedFile} from '../src/adapters/SharingAdapter';
 import {createFakeFileStorage} from './createFakeFileStorage';
+import {createFakeLocalNotifications} from './createFakeLocalNotifications';
+import {createFakePermission} from './createFakePermission';
 
 export const FAKE_PHOTO_URI = 'file:///cache/photo.jpg';
-
-/** A test sets `permission.status`, or `permission.promptResponse` to choose the answer to the prompt. */
-function createFakePermission() {
-    const permission: Record<'status' | 'promptResponse', PermissionStatus> = {
-        status: 'undetermined',
-        promptResponse: 'granted',
-    };
-    return {
-        permission,
-        getPermission: async () => permission.status,
-        async requestPermission() {
-            if (permission.status === 'undetermined') {
-                permission.status = permission.promptResponse;
-            }
-            return permission.status;
-        },
-    };
-}
 
 function FakeViewfinder({ref, onReady}: ViewfinderProps) {
     const reportReady = useEffectEvent(() => onReady?.());
@@ -70,32 +51,6 @@ function createFakeLocation() {
             }
             return {...position};
         },
-    };
-}
-
-function createFakeLocalNotifications() {
-    const shown = new Map<string, LocalNotification>();
-    const scheduled = new Map<string, LocalNotification & {fireAt: number}>();
-    return {
-        ...createFakePermission(),
-        ...createTapDispatcher(),
-        shown,
-        scheduled,
-        async show(notification: LocalNotification) {
-            shown.set(notification.id, notification);
-        },
-        async schedule(notification: LocalNotification, fireAt: number) {
-            scheduled.set(notification.id, {...notification, fireAt});
-        },
-        async cancel(id: string) {
-            shown.delete(id);
-            scheduled.delete(id);
-        },
-        async cancelAll() {
-            shown.clear();
-            scheduled.clear();
-        },
-        listScheduledIds: async () => [...scheduled.keys()],
     };
 }
 

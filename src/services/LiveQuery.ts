@@ -42,15 +42,13 @@ function defineCollectionQuery<Item extends Entity>(
         key: getListKeyPrefix(collectionPath) + name,
         isPersisted: true,
         listen(firestore, observer) {
-            // An unchanged document keeps its object, so a memoized row is not rendered again.
+            // Only the changed documents are decoded, so a change costs little in a long list.
             const items: Item[] = [];
-            let emittedItems: Item[] = [];
             return onSnapshot(
                 buildQuery(collection(firestore, collectionPath)),
                 LISTEN_OPTIONS,
                 snapshot => {
-                    const changes = snapshot.docChanges();
-                    for (const change of changes) {
+                    for (const change of snapshot.docChanges()) {
                         if (change.type !== 'added') {
                             items.splice(change.oldIndex, 1);
                         }
@@ -58,8 +56,7 @@ function defineCollectionQuery<Item extends Entity>(
                             items.splice(change.newIndex, 0, createEntity<Item>(change.doc));
                         }
                     }
-                    emittedItems = changes.length > 0 ? [...items] : emittedItems;
-                    observer.onItems(emittedItems, snapshot.metadata.fromCache);
+                    observer.onItems([...items], snapshot.metadata.fromCache);
                 },
                 observer.onError,
             );

@@ -4,14 +4,19 @@ import {createServerRoutesStore} from '../stores/createServerRoutesStore';
 import {createQueueStorage} from '../stores/stopQueue/createQueueStorage';
 import {createStopQueue} from '../stores/stopQueue/createStopQueue';
 import type {DataServices} from './createDataServices';
+import {createPickupReminders} from './createPickupReminders';
 
 /** What keeps a driver working without a connection. Like `createDataServices`, it also runs in Node. */
 export function createDriverServices(
     dataServices: DataServices,
     queueStorage: AsyncStorage,
-    {fileStorage}: Pick<Adapters, 'fileStorage' | 'localNotifications'>,
+    {fileStorage, localNotifications}: Pick<Adapters, 'fileStorage' | 'localNotifications'>,
 ) {
-    const serverRoutes = createServerRoutesStore(dataServices.session, dataServices.liveQueries);
+    const {session, liveQueries} = dataServices;
+    const serverRoutes = createServerRoutesStore(session, liveQueries);
     const stopQueue = createStopQueue(dataServices, serverRoutes, createQueueStorage(queueStorage, fileStorage));
-    return {stopQueue};
+    const pickupReminders = createPickupReminders(session, serverRoutes, stopQueue.store, localNotifications);
+    return {serverRoutes, stopQueue, pickupReminders};
 }
+
+export type DriverServices = ReturnType<typeof createDriverServices>;

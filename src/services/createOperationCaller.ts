@@ -41,6 +41,9 @@ function toOperationError(operation: OperationName, error: unknown): OperationEr
     if (error instanceof FunctionsError && error.details) {
         return new OperationError(error.message, error.details as OperationErrorDetails);
     }
+    if (error instanceof FunctionsError && error.code === 'functions/deadline-exceeded') {
+        return createTimeoutError(operation);
+    }
     // The SDK reports a failed connection and a server fault alike, as "internal".
     const isUnauthenticated = error instanceof FunctionsError && error.code === 'functions/unauthenticated';
     return new OperationError(`Request failed: operation=${operation} error=${String(error)}`, {

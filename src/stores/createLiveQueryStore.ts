@@ -1,10 +1,12 @@
 import type {Firestore, FirestoreError, Unsubscribe} from 'firebase/firestore';
 import {createStore} from 'zustand/vanilla';
+import {MINUTE_MS} from '../domain/durations';
 import type {EpochMs} from '../entities/fields';
 import type {Entity} from '../factories/createEntity';
 import type {LiveQuery} from '../services/LiveQuery';
 import {getBackoffDelay} from '../utils/getBackoffDelay';
-import type {QueryCache} from './createQueryCache';
+import {createItemReconciler} from './createItemReconciler';
+import type {CacheEntry, QueryCache} from './createQueryCache';
 
 /**
  * `pending`: the server has not confirmed `items`, which are absent or cached. `denied`: the rules refuse the query,
@@ -25,6 +27,9 @@ interface Subscription {
     query: LiveQuery<Entity>;
     retainCount: number;
     failureCount: number;
+    /** True from the app's suspension until the server next confirms the result. */
+    isSuspended?: boolean;
+    writtenEntry?: CacheEntry;
     stop: Unsubscribe;
 }
 
@@ -66,24 +71,40 @@ export function createLiveQueryStore(firestore: Firestore, cache: QueryCache) {
         subscription.stop = () => clearTimeout(timer);
     }
 
+    function writeCacheEntry(subscription: Subscription, entry: CacheEntry) {
+        const {query, writtenEntry} = subscription;
+        // Each reconnection repeats every result, and the age of a result is shown only to the minute.
+        const isWritten =
+            writtenEntry?.items === entry.items && Math.abs(entry.updatedAt - writtenEntry.updatedAt) < MINUTE_MS;
+        if (query.isPersisted && !isWritten) {
+            subscription.writtenEntry = entry;
+            void cache.writeEntry(query.key, entry);
+        }
+    }
+
+    function handleItems(subscription: Subscription, items: Entity[], isFromCache: boolean) {
+        const {query} = subscription;
+        const previousState = getQueryState(query);
+        const wasJustCurrent = !isFromCache || (previousState.status === 'live' && !subscription.isSuspended);
+        const updatedAt = wasJustCurrent ? Date.now() : (previousState.updatedAt ?? Date.now());
+        subscription.failureCount = 0;
+        subscription.isSuspended &&= isFromCache;
+        updateQueryState(query, {status: isFromCache ? 'pending' : 'live', items, updatedAt});
+        writeCacheEntry(subscription, {items, updatedAt});
+    }
+
     function startListener(subscription: Subscription) {
         const {query} = subscription;
+        const reconcileItems = createItemReconciler();
         let hasServerResult = false;
         subscription.stop();
+        subscription.writtenEntry = undefined;
         subscription.stop = query.listen(firestore, {
             onItems(items, isFromCache) {
                 hasServerResult ||= !isFromCache;
                 // An offline listener emits an empty fromCache snapshot, which must not replace the cache.
-                if (!hasServerResult) {
-                    return;
-                }
-                const previousState = getQueryState(query);
-                const wasJustCurrent = !isFromCache || previousState.status === 'live';
-                const updatedAt = wasJustCurrent ? Date.now() : (previousState.updatedAt ?? Date.now());
-                subscription.failureCount = 0;
-                updateQueryState(query, {status: isFromCache ? 'pending' : 'live', items, updatedAt});
-                if (query.isPersisted) {
-                    void cache.writeEntry(query.key, {items, updatedAt});
+                if (hasServerResult) {
+                    handleItems(subscription, reconcileItems(getQueryState(query).items, items), isFromCache);
                 }
             },
             onError: error => handleError(subscription, error),
@@ -149,11 +170,38 @@ export function createLiveQueryStore(firestore: Firestore, cache: QueryCache) {
         subscriptionsByKey.forEach(startListener);
     }
 
+    /** Records that the live results are current now. A suspended app's listeners stop without any event. */
+    function markSuspended() {
+        for (const subscription of subscriptionsByKey.values()) {
+            const {status, items} = getQueryState(subscription.query);
+            if (status === 'live' && items) {
+                handleItems(subscription, items, false);
+                subscription.isSuspended = true;
+            }
+        }
+    }
+
+    /** For a process that ends its Firebase app and keeps running. */
+    function stopListeners() {
+        subscriptionsByKey.forEach(subscription => subscription.stop());
+        subscriptionsByKey.clear();
+    }
+
     function removeOldCacheEntries() {
         return cache.removeOldEntries(Date.now(), key => subscriptionsByKey.has(key));
     }
 
-    return {store, getQueryState, retainQuery, watchQuery, retryQueries, reset, removeOldCacheEntries};
+    return {
+        store,
+        getQueryState,
+        retainQuery,
+        watchQuery,
+        retryQueries,
+        reset,
+        markSuspended,
+        stopListeners,
+        removeOldCacheEntries,
+    };
 }
 
 export type LiveQueryStore = ReturnType<typeof createLiveQueryStore>;

@@ -3,6 +3,8 @@ import {z} from 'zod';
 import {DAY_MS} from '../domain/durations';
 import type {EpochMs} from '../entities/fields';
 import type {Entity} from '../factories/createEntity';
+import {createTaskQueue} from '../utils/createTaskQueue';
+import {parseStoredJson} from '../utils/parseStoredJson';
 
 const CACHE_FORMAT_VERSION = 1;
 const OWNER_KEY = 'owner';
@@ -19,58 +21,63 @@ const storedEntrySchema = z.object({
     updatedAt: z.number(),
 });
 
-function parseEntry(text: string | null | undefined): CacheEntry | undefined {
-    try {
-        return storedEntrySchema.parse(JSON.parse(text ?? ''));
-    } catch {
-        return undefined;
-    }
-}
-
 /**
  * The last server result of each query, for one account. The server can supply every entry again, so an entry that
  * cannot be read or written counts as absent and no method rejects.
  */
 export function createQueryCache(storage: AsyncStorage) {
-    let lastTask: Promise<unknown> = Promise.resolve();
-
     // Tasks run in order, so a write that precedes `reset` cannot land after it.
-    function enqueueTask<Value>(runTask: () => Promise<Value>): Promise<Value | undefined> {
-        const result = lastTask.then(runTask).catch((error: unknown) => {
+    const enqueueTask = createTaskQueue();
+    let lastCleanupAt = -Infinity;
+
+    function runTask<Value>(task: () => Promise<Value>): Promise<Value | undefined> {
+        return enqueueTask(task).catch((error: unknown) => {
             console.warn(`Query cache access failed: error=${String(error)}`);
             return undefined;
         });
-        lastTask = result;
-        return result;
+    }
+
+    async function readEntry(key: string): Promise<CacheEntry | undefined> {
+        return parseStoredJson(storedEntrySchema, await storage.getItem(key));
+    }
+
+    async function removeEntryIfOld(key: string, now: EpochMs) {
+        if (((await readEntry(key))?.updatedAt ?? 0) < now - MAX_ENTRY_AGE_MS) {
+            await storage.removeItem(key);
+        }
     }
 
     return {
-        readOwnerId: () => enqueueTask(() => storage.getItem(OWNER_KEY)),
+        readOwnerId: () => runTask(() => storage.getItem(OWNER_KEY)),
 
         reset: (ownerId: string | null) =>
-            enqueueTask(async () => {
+            runTask(async () => {
                 await storage.clear();
                 if (ownerId !== null) {
                     await storage.setItem(OWNER_KEY, ownerId);
                 }
             }),
 
-        readEntry: (key: string) => enqueueTask(async () => parseEntry(await storage.getItem(key))),
+        readEntry: (key: string) => runTask(() => readEntry(key)),
 
         writeEntry: (key: string, entry: CacheEntry) =>
-            enqueueTask(() => storage.setItem(key, JSON.stringify({version: CACHE_FORMAT_VERSION, ...entry}))),
+            runTask(() => storage.setItem(key, JSON.stringify({version: CACHE_FORMAT_VERSION, ...entry}))),
 
-        removeEntry: (key: string) => enqueueTask(() => storage.removeItem(key)),
+        removeEntry: (key: string) => runTask(() => storage.removeItem(key)),
 
-        /** Keeps the cache from growing with the number of details that were ever opened. */
-        removeOldEntries: (now: EpochMs, isKeyInUse: (key: string) => boolean) =>
-            enqueueTask(async () => {
-                const keys = (await storage.getAllKeys()).filter(key => key !== OWNER_KEY && !isKeyInUse(key));
-                const textsByKey = await storage.getMany(keys);
-                await storage.removeMany(
-                    keys.filter(key => (parseEntry(textsByKey[key])?.updatedAt ?? 0) < now - MAX_ENTRY_AGE_MS),
-                );
-            }),
+        /** Keeps the cache from growing with the number of details that were ever opened. It runs once a day at most. */
+        async removeOldEntries(now: EpochMs, isKeyInUse: (key: string) => boolean) {
+            if (now - lastCleanupAt < DAY_MS) {
+                return;
+            }
+            lastCleanupAt = now;
+            // One task per key, so that a screen's read does not wait for the whole cleanup.
+            for (const key of (await runTask(() => storage.getAllKeys())) ?? []) {
+                if (key !== OWNER_KEY && !isKeyInUse(key)) {
+                    await runTask(() => removeEntryIfOld(key, now));
+                }
+            }
+        },
     };
 }
 

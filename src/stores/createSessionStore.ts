@@ -26,6 +26,9 @@ export function createSessionStore(auth: Auth, liveQueries: LiveQueryStore, cach
             void signOut(auth);
             return;
         }
+        if (user && user === previousUser) {
+            return;
+        }
         store.setState(
             isActiveUser(user) ? {status: 'ready', userId, user} : {status: 'needsRole', userId, user: user ?? null},
         );
