@@ -1,4 +1,5 @@
 import {OperationError} from '../../../src/entities/OperationError';
+import type {Collections} from './collections';
 import type {TransactionContext} from './runTransaction';
 
 export interface RateLimit {
@@ -8,7 +9,7 @@ export interface RateLimit {
     userMessage: string;
 }
 
-function getRateLimitReference({collections}: TransactionContext, limit: RateLimit, subjectId: string) {
+export function getRateLimitReference(collections: Collections, limit: RateLimit, subjectId: string) {
     return collections.rateLimits.doc(`${limit.name}_${subjectId}`);
 }
 
@@ -19,7 +20,7 @@ export async function consumeRateLimit(
     subjectId: string,
 ): Promise<void> {
     const {documents, now} = context;
-    const reference = getRateLimitReference(context, limit, subjectId);
+    const reference = getRateLimitReference(context.collections, limit, subjectId);
     const stored = await documents.get(reference);
     const record = stored && stored.expiresAt > now ? stored : {count: 0, expiresAt: now + limit.windowMs};
 
@@ -34,7 +35,7 @@ export async function consumeRateLimit(
 
 /** Undoes one committed `consumeRateLimit`. */
 export async function refundRateLimit(context: TransactionContext, limit: RateLimit, subjectId: string): Promise<void> {
-    const reference = getRateLimitReference(context, limit, subjectId);
+    const reference = getRateLimitReference(context.collections, limit, subjectId);
     const record = await context.documents.get(reference);
     if (record && record.count > 0) {
         context.documents.set(reference, {...record, count: record.count - 1});

@@ -81,7 +81,7 @@ export function runRequestTransaction<Result>(
 interface OperationDefinition<Name extends OperationName> {
     roles: readonly Role[];
     /** Documents to read in the same round trip as the caller's profile. */
-    prefetch?(collections: Collections, input: OperationInput<Name>): DocumentReference<unknown>[];
+    prefetch?(collections: Collections, input: OperationInput<Name>, userId: string): DocumentReference<unknown>[];
     run(context: OperationContext, input: OperationInput<Name>): Promise<OperationResult<Name>>;
 }
 
@@ -98,7 +98,7 @@ export function defineOperation<Name extends OperationName>(
                 }
                 return definition.run({...context, user}, input);
             },
-            definition.prefetch?.(getCollections(request.dependencies.firestore), input),
+            definition.prefetch?.(getCollections(request.dependencies.firestore), input, requireUserId(request)),
         );
 }
 

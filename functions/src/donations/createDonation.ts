@@ -1,6 +1,6 @@
 import {DAY_MS} from '../../../src/domain/durations';
 import {LIMITS} from '../../../src/entities/limits';
-import {consumeRateLimit, type RateLimit} from '../core/consumeRateLimit';
+import {consumeRateLimit, getRateLimitReference, type RateLimit} from '../core/consumeRateLimit';
 import {defineOperation} from '../core/defineOperation';
 import {getDonationReferences} from './getDonationReferences';
 import {resolveDonationInput} from './resolveDonationInput';
@@ -16,7 +16,8 @@ export const DONATION_RATE_LIMIT: RateLimit = {
 
 export const createDonation = defineOperation<'createDonation'>({
     roles: ['donor'],
-    prefetch: (collections, input) => [
+    prefetch: (collections, input, userId) => [
+        getRateLimitReference(collections, DONATION_RATE_LIMIT, userId),
         ...getDonationReferences(collections, input),
         ...input.donation.photoUrls.map(id => collections.thumbnails.doc(id)),
     ],

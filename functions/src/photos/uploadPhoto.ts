@@ -1,6 +1,6 @@
 import {DAY_MS} from '../../../src/domain/durations';
 import {LIMITS} from '../../../src/entities/limits';
-import {consumeRateLimit, type RateLimit} from '../core/consumeRateLimit';
+import {consumeRateLimit, getRateLimitReference, type RateLimit} from '../core/consumeRateLimit';
 import {defineOperation} from '../core/defineOperation';
 import {storePhoto} from './storePhoto';
 
@@ -13,6 +13,7 @@ const PHOTO_RATE_LIMIT: RateLimit = {
 
 export const uploadPhoto = defineOperation<'uploadPhoto'>({
     roles: ['donor'],
+    prefetch: (collections, _input, userId) => [getRateLimitReference(collections, PHOTO_RATE_LIMIT, userId)],
     async run(context, {photo}) {
         const {collections, user} = context;
         const photoId = collections.photos.doc().id;

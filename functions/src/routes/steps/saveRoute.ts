@@ -1,12 +1,6 @@
-import type {Route, RouteStatus} from '../../../../src/entities/Route';
+import {deriveRouteStatus} from '../../../../src/domain/deriveRouteStatus';
+import type {Route} from '../../../../src/entities/Route';
 import type {TransactionContext} from '../../core/runTransaction';
-
-function deriveRouteStatus({status, stops}: Route): RouteStatus {
-    if (stops.every(stop => stop.status !== 'pending')) {
-        return 'completed';
-    }
-    return status === 'planned' && stops.every(stop => stop.status === 'pending') ? 'planned' : 'active';
-}
 
 /** Stores a route with its derived `status`, `donationIds` and `seq` values. A route without stops is deleted. */
 export function saveRoute({collections, documents}: TransactionContext, route: Route): void {
