@@ -15,6 +15,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'>, Pick<Fiel
     isLabelHidden?: boolean;
     /** Shows a counter. Unlike `maxLength` it does not cut pasted text, so validation can report the excess. */
     characterLimit?: number;
+    /** Marks the box without a message, when an enclosing Field shows the error. */
+    isInvalid?: boolean;
     icon?: IconName;
     /** A string is set as a unit suffix. */
     trailing?: ReactNode;
@@ -28,6 +30,7 @@ export function TextField({
     hint,
     error,
     characterLimit,
+    isInvalid = Boolean(error),
     icon,
     trailing,
     style,
@@ -42,7 +45,7 @@ export function TextField({
 
     return (
         <Field label={isLabelHidden ? undefined : label} hint={hint} error={error} counter={counter} style={style}>
-            <FieldFrame isFocused={isFocused} isInvalid={Boolean(error)} isDisabled={inputProps.editable === false}>
+            <FieldFrame isFocused={isFocused} isInvalid={isInvalid} isDisabled={inputProps.editable === false}>
                 {icon && <Icon name={icon} size={22} tone="secondary" />}
                 <TextInput
                     aria-label={label}
