@@ -1,5 +1,10 @@
-import {Text} from 'react-native-paper';
+import {DonationForm} from './form/DonationForm';
+import {PrefilledDonationForm} from './form/PrefilledDonationForm';
 
-export function DonationFormScreen() {
-    return <Text>Donor/DonationForm</Text>;
+export type DonationFormScreenProps = {donationId?: string; copyFromDonationId?: string};
+
+export function DonationFormScreen({donationId, copyFromDonationId}: DonationFormScreenProps) {
+    const sourceId = donationId ?? copyFromDonationId;
+
+    return sourceId ? <PrefilledDonationForm donationId={sourceId} isEdit={Boolean(donationId)} /> : <DonationForm />;
 }

@@ -1,12 +1,16 @@
 import type {NoProps, ScreenDefinitions} from '../../navigation/ScreenDefinition';
-import {DonationFormScreen} from './DonationFormScreen';
+import {DonationFormScreen, type DonationFormScreenProps} from './DonationFormScreen';
 import {HomeScreen} from './HomeScreen';
+import {SeriesDetailScreen} from './SeriesDetailScreen';
+import {SeriesFormScreen} from './SeriesFormScreen';
 import {WeeklyScreen} from './WeeklyScreen';
 
 export type DonorScreenProps = {
     'Donor/Home': NoProps;
-    'Donor/DonationForm': {donationId?: string; copyFromDonationId?: string};
+    'Donor/DonationForm': DonationFormScreenProps;
     'Donor/Weekly': NoProps;
+    'Donor/SeriesDetail': {seriesId: string};
+    'Donor/SeriesForm': {seriesId?: string};
 };
 
 export const donorScreens: ScreenDefinitions<DonorScreenProps> = {
@@ -22,5 +26,17 @@ export const donorScreens: ScreenDefinitions<DonorScreenProps> = {
         presentation: 'push',
         hasTopBar: true,
         getComponent: () => WeeklyScreen,
+    },
+    'Donor/SeriesDetail': {
+        title: 'Weekly donation',
+        presentation: 'push',
+        hasTopBar: true,
+        getComponent: () => SeriesDetailScreen,
+    },
+    'Donor/SeriesForm': {
+        title: 'New weekly donation',
+        presentation: 'modal',
+        hasTopBar: true,
+        getComponent: () => SeriesFormScreen,
     },
 };

@@ -1,0 +1,98 @@
+import {useRef, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useStore} from 'zustand';
+import {useToast} from '../../../components/useToast';
+import {createDonationDraft, parseDonationDraft, type DonationDraft} from '../../../domain/drafts/donationDraft';
+import type {Address} from '../../../entities/Address';
+import type {Donation, DonationInput} from '../../../entities/Donation';
+import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {useIsOffline} from '../../../hooks/useIsOffline';
+import {useOperation} from '../../../hooks/useOperation';
+import {useServices} from '../../../hooks/useServices';
+import {useNavigation} from '../../../navigation/useNavigation';
+import {compressPhoto} from '../../../services/compressPhoto';
+import {createPhotoUploadStore} from '../../../stores/createPhotoUploadStore';
+import {createRandomId} from '../../../utils/createRandomId';
+import {getDeviceLocale} from '../../../utils/deviceLocale';
+import {applyFieldErrors} from '../../shared/applyFieldErrors';
+import {useDiscardGuard} from '../../shared/useDiscardGuard';
+import {createDraftResolver} from './createDraftResolver';
+
+const OFFLINE_MESSAGE = 'You’re offline, so this can’t be sent yet. Everything you entered is still here.';
+const PHOTO_FAILURE_MESSAGE = 'Not saved yet, because a photo didn’t upload. Try again, or remove the photo.';
+
+/** The stored donation that the form edits or copies. */
+export interface DonationSource {
+    donation: Donation;
+    address: Address;
+    isEdit: boolean;
+}
+
+export function useDonationForm(source?: DonationSource) {
+    const user = useCurrentUser();
+    const {callOperation} = useServices();
+    const {close} = useNavigation();
+    const showToast = useToast();
+    const isOffline = useIsOffline();
+    const editedDonation = source?.isEdit ? source.donation : undefined;
+    const savedPhotoIds = editedDonation?.photoUrls ?? [];
+    const {run} = useOperation(editedDonation ? 'updateDonation' : 'createDonation');
+
+    const {unitSystem} = user.preferences;
+    const context = {unitSystem, locale: getDeviceLocale(), source: source?.donation, isEdit: Boolean(editedDonation)};
+    const [donationId] = useState(() => editedDonation?.id ?? createRandomId());
+    const [defaultValues] = useState(() => createDonationDraft(source?.address ?? user.address, context, Date.now()));
+    const [photoStore] = useState(() => createPhotoUploadStore(savedPhotoIds, compressPhoto, callOperation));
+    const [submitError, setSubmitError] = useState<string | null>(null);
+    const isSaving = useRef(false);
+    const form = useForm<DonationDraft, unknown, DonationInput>({
+        defaultValues,
+        resolver: createDraftResolver(draft => parseDonationDraft(draft, context, Date.now())),
+    });
+
+    const hasPhotoChanges = useStore(
+        photoStore,
+        ({uploads}) => uploads.map(({key}) => key).join() !== savedPhotoIds.join(),
+    );
+    useDiscardGuard(form.formState.isDirty || hasPhotoChanges);
+
+    async function saveDonation(donation: DonationInput) {
+        const outcome = await run({donationId, donation});
+        if (outcome.status === 'succeeded') {
+            close();
+            showToast(editedDonation ? 'Changes saved' : 'Donation posted');
+        } else if (outcome.status === 'failed') {
+            setSubmitError(applyFieldErrors(form, outcome.error, 'donation'));
+        }
+    }
+
+    async function uploadAndSave() {
+        if (isOffline) {
+            return setSubmitError(OFFLINE_MESSAGE);
+        }
+        const photoUrls = await photoStore.getState().finishUploads();
+        if (photoUrls === null) {
+            return setSubmitError(PHOTO_FAILURE_MESSAGE);
+        }
+        // The values are read again, because the clock and the fields can change while photos upload.
+        await form.handleSubmit(input => saveDonation({...input, photoUrls}))();
+    }
+
+    async function submitForm() {
+        if (!isSaving.current) {
+            isSaving.current = true;
+            setSubmitError(null);
+            await form.handleSubmit(uploadAndSave)();
+            isSaving.current = false;
+        }
+    }
+
+    const isOfflineMessageStale = submitError === OFFLINE_MESSAGE && !isOffline;
+    return {
+        form,
+        photoStore,
+        submitForm,
+        isSubmitting: form.formState.isSubmitting,
+        submitError: isOfflineMessageStale ? null : submitError,
+    };
+}
