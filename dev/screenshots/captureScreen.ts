@@ -30,7 +30,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
         await page.emulateMedia({colorScheme});
         await page.setViewportSize({width, height});
         await page.waitForTimeout(LAYOUT_DELAY_MS);
-        await page.screenshot({path: path.join(outputDirectory, `${name}-${colorScheme}-${width}.png`)});
+        const filePath = path.join(outputDirectory, `${name}-${colorScheme}-${width}.png`);
+        await page.screenshot({path: filePath, animations: 'disabled'});
         if (width === 390) {
             expect.soft(await listSeriousViolations(page), `axe violations: ${name} ${colorScheme}`).toEqual([]);
         }

@@ -53,7 +53,7 @@ export function DetailNotices({detail}: {detail: DonationDetail}) {
                 <Notice
                     tone="neutral"
                     icon="lock-outline"
-                    message="A driver has this on their route, so it can’t be edited or cancelled here. Call if something has changed, or ask to cancel below."
+                    message="It’s on a driver’s route, so it can’t be edited or cancelled. Call if something has changed."
                     action={{label: 'Call the nonprofit', onPress: () => callPhone(organization.phone)}}
                 />
             )}

@@ -1,7 +1,7 @@
+import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '../../components/Button';
-import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {Stack} from '../../components/Stack';
 import {StatusChip} from '../../components/StatusChip';
@@ -11,15 +11,16 @@ import {formatQuantity} from '../../domain/formatQuantity';
 import {ALLERGEN_LABELS, STORAGE_LABELS} from '../../domain/labels';
 import type {Donation} from '../../entities/Donation';
 import {useIsOffline} from '../../hooks/useIsOffline';
-import {useNavigation} from '../../navigation/useNavigation';
 import {screenStyles} from '../../styles/screenStyles';
 import {useAppTheme} from '../../styles/theme';
 import {radius, spacing} from '../../styles/tokens';
 import {ThumbnailStrip} from '../Photo/ThumbnailStrip';
 import {ConnectionBanner} from '../shared/ConnectionBanner';
 import {useDetailActions} from './actions/useDetailActions';
+import {BackButton} from './BackButton';
 import {DetailHero} from './DetailHero';
 import {DetailNotices} from './DetailNotices';
+import {DetailTopBar} from './DetailTopBar';
 import {DonationFacts} from './DonationFacts';
 import {DonationLoader} from './DonationLoader';
 import {PickupLocation} from './PickupLocation';
@@ -28,6 +29,7 @@ import {Timeline} from './Timeline';
 import {useDonationDetail, type DonationDetail} from './useDonationDetail';
 
 const MAX_SUMMARY_ALLERGEN_COUNT = 3;
+const TOP_BAR_SCROLL_OFFSET = 70;
 
 function formatSummary({donation: {quantity, unit, storage, allergens}, user}: DonationDetail): string {
     const allergenText =
@@ -39,11 +41,6 @@ function formatSummary({donation: {quantity, unit, storage, allergens}, user}: D
         STORAGE_LABELS[storage],
         ...(allergenText ? [`Contains ${allergenText}`] : []),
     ].join(' · ');
-}
-
-function BackButton() {
-    const {close} = useNavigation();
-    return <IconButton icon="arrow-left" variant="surface" accessibilityLabel="Back" onPress={close} />;
 }
 
 export function DetailScreen({donationId}: {donationId: string}) {
@@ -61,6 +58,7 @@ function DetailContent({donation}: {donation: Donation}) {
     // The picture extends behind the status bar unless the offline banner is above it.
     const isBehindStatusBar = !useIsOffline();
     const insets = useSafeAreaInsets();
+    const [isScrolled, setIsScrolled] = useState(false);
     const topInset = isBehindStatusBar ? insets.top : 0;
 
     return (
@@ -68,7 +66,10 @@ function DetailContent({donation}: {donation: Donation}) {
             isBehindStatusBar={isBehindStatusBar}
             banner={<ConnectionBanner />}
             footer={primaryAction && <Button {...primaryAction} />}>
-            <ScrollView>
+            <ScrollView
+                tabIndex={0}
+                scrollEventThrottle={50}
+                onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > TOP_BAR_SCROLL_OFFSET)}>
                 <DetailHero donation={donation} topInset={topInset} />
                 <View style={[screenStyles.content, styles.sheet, {backgroundColor: colors.background}]}>
                     <Stack gap="xs">
@@ -77,7 +78,9 @@ function DetailContent({donation}: {donation: Donation}) {
                             variant="headline"
                             trailing={<StatusChip status={detail.status} />}
                         />
-                        <Text tone="secondary">{formatSummary(detail)}</Text>
+                        <Text variant="caption" tone="secondary">
+                            {formatSummary(detail)}
+                        </Text>
                     </Stack>
                     <StatusCard detail={detail} />
                     <DetailNotices detail={detail} />
@@ -96,9 +99,7 @@ function DetailContent({donation}: {donation: Donation}) {
                     ))}
                 </View>
             </ScrollView>
-            <View style={[styles.backButton, {top: topInset + spacing.md}]}>
-                <BackButton />
-            </View>
+            <DetailTopBar title={donation.title} topInset={topInset} isOpaque={isScrolled} />
         </Screen>
     );
 }
@@ -110,5 +111,4 @@ const styles = StyleSheet.create({
         borderTopLeftRadius: radius.card,
         borderTopRightRadius: radius.card,
     },
-    backButton: {position: 'absolute', left: spacing.lg},
 });

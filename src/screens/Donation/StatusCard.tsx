@@ -20,7 +20,7 @@ function getHeadline({donation, status, relation, now}: DonationDetail): string 
         case 'matched':
             return relation === 'donor' ? `${organizationName} is finding a driver` : 'Needs a driver';
         case 'assigned':
-            return relation === 'driver' ? 'On your route' : `A driver from ${organizationName} is booked`;
+            return relation === 'donor' ? `${organizationName} is sending a driver` : 'Waiting for pickup';
         case 'picked_up':
             return `On its way to ${organizationName}`;
         case 'delivered':
