@@ -1,5 +1,6 @@
 import type {DocumentData, DocumentReference, Firestore, Query} from 'firebase-admin/firestore';
 import {getCollections} from '../../functions/src/core/collections';
+import type {StopKind} from '../../src/entities/Route';
 
 async function readReference<Data>(reference: DocumentReference<Data>): Promise<Data | undefined> {
     return (await reference.get()).data();
@@ -28,6 +29,12 @@ export function createReaders(firestore: Firestore) {
         getDonation: (id: string) => readReference(collections.donations.doc(id)),
         getContact: (donationId: string) => readReference(collections.donationContacts.doc(donationId)),
         getRoute: (id: string) => readReference(collections.routes.doc(id)),
+        async getStop(donationId: string, kind: StopKind) {
+            const routes = await readQuery(collections.routes.where('donationIds', 'array-contains', donationId));
+            return routes
+                .flatMap(({stops}) => stops)
+                .find(stop => stop.donationId === donationId && stop.kind === kind);
+        },
         listRoutes: (driverId: string) =>
             readQuery(collections.routes.where('driverId', '==', driverId).orderBy('date')),
         listEvents: (donationId: string) =>

@@ -27,7 +27,7 @@ async function clearFirestore(projectId: string): Promise<void> {
  * Creates a server with its own emulator project, so its clock and jobs affect no other test file. Call it at the top
  * level of a test file: it registers the `afterAll` hook that closes it.
  */
-export function setUpTestServer(overrides: Partial<Services> = {}) {
+export function setUpTestServer(overrides: Partial<Services> = {}, {shouldClearOnClose = true} = {}) {
     const projectId = `demo-test-${randomUUID().slice(0, 13)}`;
     const app = initializeApp({projectId}, projectId);
     const fakes = {clock: createFakeClock(), smsSender: createFakeSmsSender(), pushSender: createFakePushSender()};
@@ -43,7 +43,9 @@ export function setUpTestServer(overrides: Partial<Services> = {}) {
     afterAll(async () => {
         await firestore.terminate();
         await deleteApp(app);
-        await clearFirestore(projectId);
+        if (shouldClearOnClose) {
+            await clearFirestore(projectId);
+        }
     });
 
     return {
@@ -59,7 +61,8 @@ export function setUpTestServer(overrides: Partial<Services> = {}) {
         runJobs: () => executeJobs(dependencies, scheduledJobs),
         /** Deletes the Auth user and runs the cleanup, since no trigger fires in a test project. */
         async deleteAccount({id, phone}: TestUser) {
-            await dependencies.auth.deleteUser(id);
+            // Unlike deleteUser, this accepts a user whom an earlier test of the file has deleted.
+            await dependencies.auth.deleteUsers([id]);
             await cleanUpAccount(dependencies, {uid: id, phoneNumber: phone});
         },
         /** Deletes all documents and recorded messages, and rewinds the clock. */

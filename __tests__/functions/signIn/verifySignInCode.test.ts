@@ -75,6 +75,16 @@ test('refuses a code that was used', async () => {
     await expect(verifyCode(code)).rejects.toMatchObject(buildRefusal('already used'));
 });
 
+test('refuses a guess for a number that has just signed in like one for an unknown number', async () => {
+    await verifyCode(code);
+    const guessCode = guessedPhone =>
+        server.signedOut
+            .call('verifySignInCode', {phone: guessedPhone, code: buildWrongCode(code)})
+            .catch(error => error.details);
+
+    expect(await guessCode(phone)).toEqual(await guessCode(generatePhone()));
+});
+
 test('answers a retry of the request that used the code', async () => {
     await verifyCode(code, {requestId: 'verify1'});
 

@@ -1,30 +1,23 @@
 import {DEFAULT_TEMPERATURE_LIMITS} from '../../../src/entities/Organization';
 import {buildAddressInput, buildOrganizationInput} from '../../../test/server/inputs';
 import {setUpTestServer} from '../../../test/server/setUpTestServer';
-import {createStaffedOrganization} from '../../../test/server/staffedOrganization';
+import {setUpWorkflow} from '../../../test/server/setUpWorkflow';
 
 const server = setUpTestServer();
+const {users, createDonationInStatus} = setUpWorkflow(server);
 const chicagoAddress = buildAddressInput({text: '5 Lake Street, Chicago', lat: 41.88, lng: -87.63});
-let team;
-let member;
 
 function buildSettings(overrides = {}) {
     const settings = {timeZone: 'America/New_York', taxId: '', temperatureLimits: DEFAULT_TEMPERATURE_LIMITS};
     return {organization: {...buildOrganizationInput(), ...settings, ...overrides}};
 }
 
-beforeEach(async () => {
-    await server.reset();
-    team = await createStaffedOrganization(server);
-    member = await server.addMember(team.organization);
-});
-
 test.each(['createInvite', 'revokeInvite', 'removeMember', 'transferAdminRole', 'updateOrganization'])(
     '%s refuses a member, a driver and a donor',
     async operation => {
-        const input = {role: 'driver', inviteCode: 'AAAAAAAA', memberId: member.id, ...buildSettings()};
+        const input = {role: 'driver', inviteCode: 'AAAAAAAA', memberId: users.member.id, ...buildSettings()};
 
-        for (const user of [member, team.driver, team.donor]) {
+        for (const user of [users.member, users.driver, users.donor]) {
             await expect(user.call(operation, input)).rejects.toMatchObject({details: {code: 'forbidden'}});
         }
     },
@@ -32,43 +25,43 @@ test.each(['createInvite', 'revokeInvite', 'removeMember', 'transferAdminRole', 
 
 describe('transferAdminRole', () => {
     test('swaps the roles of the admin and the member', async () => {
-        await team.admin.call('transferAdminRole', {memberId: member.id});
+        await users.admin.call('transferAdminRole', {memberId: users.member.id});
 
         for (const [{id}, role] of [
-            [member, 'npo_admin'],
-            [team.admin, 'npo_member'],
+            [users.member, 'npo_admin'],
+            [users.admin, 'npo_member'],
         ]) {
             expect((await server.getUser(id)).role).toBe(role);
-            expect((await server.getMember(team.organization.id, id)).role).toBe(role);
+            expect((await server.getMember(users.organization.id, id)).role).toBe(role);
         }
     });
 
     test.each(['driver', 'admin'])('refuses the %s as successor', async name => {
-        await expect(team.admin.call('transferAdminRole', {memberId: team[name].id})).rejects.toMatchObject({
+        await expect(users.admin.call('transferAdminRole', {memberId: users[name].id})).rejects.toMatchObject({
             details: {code: 'conflict'},
         });
     });
 
     test('refuses a member of another organization', async () => {
-        const {admin} = await server.createOrganization();
+        const {admin} = users.otherOrganization;
 
-        await expect(admin.call('transferAdminRole', {memberId: member.id})).rejects.toMatchObject({
+        await expect(admin.call('transferAdminRole', {memberId: users.member.id})).rejects.toMatchObject({
             details: {code: 'not-found'},
         });
     });
 
     test('leaves one admin after two transfers at once', async () => {
-        const successors = [member, await server.addMember(team.organization)];
+        const successors = [users.member, await server.addMember(users.organization)];
 
-        await Promise.allSettled(successors.map(({id}) => team.admin.call('transferAdminRole', {memberId: id})));
+        await Promise.allSettled(successors.map(({id}) => users.admin.call('transferAdminRole', {memberId: id})));
 
-        expect(await server.listDocuments('users', {role: 'npo_admin'})).toHaveLength(1);
+        expect(await server.listDocuments('users', {role: 'npo_admin', orgId: users.organization.id})).toHaveLength(1);
     });
 });
 
 describe('updateOrganization', () => {
-    const updateOrganization = overrides => team.admin.call('updateOrganization', buildSettings(overrides));
-    const getTimeZone = async () => (await server.getOrganization(team.organization.id)).timeZone;
+    const updateOrganization = overrides => users.admin.call('updateOrganization', buildSettings(overrides));
+    const getTimeZone = async () => (await server.getOrganization(users.organization.id)).timeZone;
 
     test('saves the settings', async () => {
         const settings = {
@@ -80,27 +73,27 @@ describe('updateOrganization', () => {
 
         await updateOrganization(settings);
 
-        expect(await server.getOrganization(team.organization.id)).toMatchObject(settings);
+        expect(await server.getOrganization(users.organization.id)).toMatchObject(settings);
     });
 
     test('copies the name, phone and address to claimed donations and pending dropoffs', async () => {
-        const donationId = await team.createAssignedDonation();
+        const donationId = await createDonationInStatus('assigned');
         const contact = {name: 'Hillside Pantry', phone: {e164: '+14125550142'}};
 
         await updateOrganization({...contact, address: chicagoAddress});
 
         expect((await server.getDonation(donationId)).organization).toEqual(contact);
-        expect(await team.findStop(donationId, 'dropoff')).toMatchObject({...contact, address: chicagoAddress});
-        expect((await team.findStop(donationId, 'pickup')).name).toBe('Corner Bakery');
+        expect(await server.getStop(donationId, 'dropoff')).toMatchObject({...contact, address: chicagoAddress});
+        expect((await server.getStop(donationId, 'pickup')).name).toBe('Corner Bakery');
     });
 
     test('tells a driver that the dropoff moved', async () => {
-        await team.createAssignedDonation();
+        await createDonationInStatus('assigned');
 
         await updateOrganization({address: chicagoAddress});
 
         expect(await server.listDocuments('notifications', {title: 'Dropoff address changed'})).toMatchObject([
-            {userId: team.driver.id},
+            {userId: users.driver.id},
         ]);
     });
 

@@ -1,30 +1,23 @@
 import {setUpTestServer} from '../../../test/server/setUpTestServer';
-import {createStaffedOrganization} from '../../../test/server/staffedOrganization';
+import {setUpWorkflow} from '../../../test/server/setUpWorkflow';
 
 const server = setUpTestServer();
-let team;
+const {users, createDonationInStatus} = setUpWorkflow(server);
 
-const removeMember = ({id}) => team.admin.call('removeMember', {memberId: id});
-
-beforeEach(async () => {
-    await server.reset();
-    team = await createStaffedOrganization(server);
-});
+const removeMember = ({id}) => users.admin.call('removeMember', {memberId: id});
 
 test('leaves the profile without a role or organization', async () => {
-    const member = await server.addMember(team.organization);
+    const {member} = users;
 
     await removeMember(member);
 
     expect(await server.getUser(member.id)).toMatchObject({role: null, orgId: null, displayName: 'Mina Patel'});
-    expect(await server.getMember(team.organization.id, member.id)).toBeUndefined();
+    expect(await server.getMember(users.organization.id, member.id)).toBeUndefined();
 });
 
 test('refuses the next operation of a removed member who is still signed in', async () => {
-    const [member, donationId] = await Promise.all([
-        server.addMember(team.organization),
-        server.postDonation(team.donor),
-    ]);
+    const {member} = users;
+    const donationId = await server.postDonation(users.donor);
 
     await removeMember(member);
 
@@ -32,9 +25,9 @@ test('refuses the next operation of a removed member who is still signed in', as
 });
 
 test('returns a driver’s Assigned donation to Matched and ends the access to its contact', async () => {
-    const donationId = await team.createAssignedDonation();
+    const donationId = await createDonationInStatus('assigned');
 
-    await removeMember(team.driver);
+    await removeMember(users.driver);
 
     expect(await server.getDonation(donationId)).toMatchObject({
         status: 'matched',
@@ -42,17 +35,17 @@ test('returns a driver’s Assigned donation to Matched and ends the access to i
         issue: {type: 'driver_removed'},
     });
     expect((await server.getContact(donationId)).driverId).toBeNull();
-    expect(await server.listRoutes(team.driver.id)).toEqual([]);
+    expect(await server.listRoutes(users.driver.id)).toEqual([]);
 });
 
 test('tells the staff about the unassigned donations and the food on board', async () => {
-    await team.createAssignedDonation();
-    await team.createAssignedDonation();
-    const donationId = await team.createPickedUpDonation();
+    await createDonationInStatus('assigned');
+    await createDonationInStatus('assigned');
+    const donationId = await createDonationInStatus('picked_up');
 
-    await removeMember(team.driver);
+    await removeMember(users.driver);
 
-    expect(await server.listNotifications(team.admin.id)).toEqual(
+    expect(await server.listNotifications(users.admin.id)).toEqual(
         expect.arrayContaining([
             expect.objectContaining({title: 'Driver needed', body: expect.stringContaining('2 donations')}),
             expect.objectContaining({title: 'Food still on board', donationId}),
@@ -61,35 +54,36 @@ test('tells the staff about the unassigned donations and the food on board', asy
 });
 
 test('leaves food on board In transit, flagged for the staff', async () => {
-    const donationId = await team.createPickedUpDonation();
+    const donationId = await createDonationInStatus('picked_up');
 
-    await removeMember(team.driver);
+    await removeMember(users.driver);
 
     expect(await server.getDonation(donationId)).toMatchObject({status: 'picked_up', issue: {type: 'driver_removed'}});
 });
 
 test('refuses to remove the admin', async () => {
-    await expect(removeMember(team.admin)).rejects.toMatchObject({details: {code: 'conflict'}});
+    await expect(removeMember(users.admin)).rejects.toMatchObject({details: {code: 'conflict'}});
 });
 
 test('refuses to remove a member of another organization', async () => {
-    const driver = await server.addDriver(await server.createOrganization());
+    const driver = await server.addDriver(users.otherOrganization);
 
     await expect(removeMember(driver)).rejects.toMatchObject({details: {code: 'not-found'}});
 });
 
 test('leaves no donation with a driver who is removed during the assignment', async () => {
-    const [member, donationId] = await Promise.all([server.addMember(team.organization), team.createMatchedDonation()]);
+    const {member} = users;
+    const donationId = await createDonationInStatus('matched');
 
     const [assignment] = await Promise.all([
-        member.call('assignDriver', {donationIds: [donationId], driverId: team.driver.id, date: null}).then(
+        member.call('assignDriver', {donationIds: [donationId], driverId: users.driver.id, date: null}).then(
             () => 'assigned',
             error => error.details.code,
         ),
-        removeMember(team.driver),
+        removeMember(users.driver),
     ]);
 
     expect(['assigned', 'conflict']).toContain(assignment);
     expect(await server.getDonation(donationId)).toMatchObject({status: 'matched', driverId: null});
-    expect(await server.listRoutes(team.driver.id)).toEqual([]);
+    expect(await server.listRoutes(users.driver.id)).toEqual([]);
 });

@@ -8,7 +8,7 @@ import {runRoleSetup, saveMemberProfile} from './roleSetup';
 
 type JoinOutcome = {orgId: string} | {refusalMessage: string};
 
-export const INVITE_GUESS_LIMIT: RateLimit = {
+const INVITE_GUESS_LIMIT: RateLimit = {
     name: 'inviteGuesses',
     maxCount: LIMITS.inviteGuessesPerHour,
     windowMs: HOUR_MS,

@@ -2,7 +2,7 @@ import {GrpcStatus} from 'firebase-admin/firestore';
 import {hasErrorCode} from './hasErrorCode';
 
 /** A read that the SDK repeats after a lock timeout finds its transaction closed, and fails as INVALID_ARGUMENT. */
-export function isClosedTransactionError(error: unknown): boolean {
+function isClosedTransactionError(error: unknown): boolean {
     return hasErrorCode(error, GrpcStatus.INVALID_ARGUMENT) && /transaction.*(closed|expired)/i.test(String(error));
 }
 

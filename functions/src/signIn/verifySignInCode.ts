@@ -10,8 +10,8 @@ import {parseSignInPhone} from './parseSignInPhone';
 import {getSignInCodeReference, hashCode} from './signInCodes';
 
 const REFUSAL_MESSAGES = {
-    expired: 'That code has expired. Ask for a new one.',
-    used: 'That code was already used. Ask for a new one.',
+    // One message for both, since "used" would tell a stranger that the number has just signed in.
+    expired: 'That code has expired or was already used. Ask for a new one.',
     locked: 'Too many wrong codes. Ask for a new one.',
     wrong: 'That code isn’t right. Check the latest text and try again.',
 };
@@ -27,7 +27,7 @@ function recordAttempt({dependencies, requestId}: OperationRequest, phone: strin
             return 'expired';
         }
         if (stored.verifyRequestId !== null && stored.verifyRequestId !== requestId) {
-            return 'used';
+            return 'expired';
         }
         if (stored.wrongCodeHashes.length >= LIMITS.signInAttemptsPerCode) {
             return 'locked';

@@ -8,7 +8,7 @@ export const removeMember = defineOperation<'removeMember'>({
     async run(context, {memberId}) {
         const {user} = context;
         if (memberId === user.id) {
-            throw new OperationError(`Admin cannot remove the own membership: userId=${user.id}`, {
+            throw new OperationError(`memberId is the calling admin: memberId=${user.id}`, {
                 code: 'conflict',
                 userMessage: 'You can’t remove yourself. Make another staff member the admin first.',
             });
