@@ -13,7 +13,7 @@ export interface ChipProps {
     isDisabled?: boolean;
     icon?: IconName;
     trailingIcon?: IconName;
-    count?: number;
+    count?: number | string;
     role?: 'button' | 'radio' | 'checkbox' | 'tab';
     accessibilityLabel?: string;
 }

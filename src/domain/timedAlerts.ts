@@ -3,7 +3,7 @@ import type {EpochMs} from '../entities/fields';
 import {getDonationDeadline} from './donationDeadline';
 import {HOUR_MS} from './durations';
 
-const EXPIRY_WARNING_MS = HOUR_MS;
+export const EXPIRY_WARNING_MS = HOUR_MS;
 const NO_DRIVER_WARNING_MS = HOUR_MS;
 
 export interface ScheduledAlert {

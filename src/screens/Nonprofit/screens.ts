@@ -1,12 +1,16 @@
 import type {NoProps, ScreenDefinitions} from '../../navigation/ScreenDefinition';
-import {AssignDriverScreen} from './AssignDriverScreen';
+import {AssignDriverScreen, type AssignDriverScreenProps} from './AssignDriverScreen';
+import {AttentionScreen} from './AttentionScreen';
 import {FeedScreen} from './FeedScreen';
 import {PickupsScreen} from './PickupsScreen';
+import {RoutesScreen} from './RoutesScreen';
 
 export type NonprofitScreenProps = {
     'Nonprofit/Feed': NoProps;
     'Nonprofit/Pickups': NoProps;
-    'Nonprofit/AssignDriver': {donationIds: string[]};
+    'Nonprofit/AssignDriver': AssignDriverScreenProps;
+    'Nonprofit/Attention': NoProps;
+    'Nonprofit/Routes': NoProps;
 };
 
 export const nonprofitScreens: ScreenDefinitions<NonprofitScreenProps> = {
@@ -18,4 +22,11 @@ export const nonprofitScreens: ScreenDefinitions<NonprofitScreenProps> = {
         hasTopBar: true,
         getComponent: () => AssignDriverScreen,
     },
+    'Nonprofit/Attention': {
+        title: 'Needs attention',
+        presentation: 'push',
+        hasTopBar: true,
+        getComponent: () => AttentionScreen,
+    },
+    'Nonprofit/Routes': {title: 'Routes', presentation: 'push', hasTopBar: true, getComponent: () => RoutesScreen},
 };

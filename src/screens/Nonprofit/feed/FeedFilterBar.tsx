@@ -1,0 +1,36 @@
+import {Chip} from '../../../components/Chip';
+import {FilterChip} from '../../../components/FilterChip';
+import {createOptions} from '../../../components/Option';
+import {Row} from '../../../components/Row';
+import {EMPTY_FEED_FILTERS, type FeedFilters} from '../../../domain/feed';
+import {CATEGORY_LABELS, STORAGE_LABELS} from '../../../domain/labels';
+
+const CATEGORY_OPTIONS = createOptions(CATEGORY_LABELS);
+const STORAGE_OPTIONS = createOptions(STORAGE_LABELS);
+
+interface FeedFilterBarProps {
+    filters: FeedFilters;
+    onChange: (filters: FeedFilters) => void;
+}
+
+export function FeedFilterBar({filters, onChange}: FeedFilterBarProps) {
+    const isUnfiltered = filters.categories.length === 0 && filters.storageTypes.length === 0;
+
+    return (
+        <Row gap="sm" shouldWrap>
+            <Chip label="All" isSelected={isUnfiltered} onPress={() => onChange(EMPTY_FEED_FILTERS)} />
+            <FilterChip
+                label="Category"
+                options={CATEGORY_OPTIONS}
+                values={filters.categories}
+                onChange={categories => onChange({...filters, categories})}
+            />
+            <FilterChip
+                label="Storage"
+                options={STORAGE_OPTIONS}
+                values={filters.storageTypes}
+                onChange={storageTypes => onChange({...filters, storageTypes})}
+            />
+        </Row>
+    );
+}
