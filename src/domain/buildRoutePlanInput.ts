@@ -15,7 +15,9 @@ function toPlanningStop(stop: PlannableStop, stops: readonly PlannableStop[]): P
         const window = {start: donation.windowStart, end: donation.windowEnd};
         return {id, donationId, kind: 'pickup', isCold, position: address, window};
     }
-    const pickup = stops.findLast(other => other.donationId === donationId && other.kind === 'pickup');
+    const pickup = stops.find(
+        other => other.donationId === donationId && other.kind === 'pickup' && other.status === 'done',
+    );
     return {id, donationId, kind: 'dropoff', isCold, pickedUpAt: pickup?.doneAt};
 }
 

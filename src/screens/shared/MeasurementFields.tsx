@@ -82,7 +82,9 @@ export function MeasurementFields<Values extends {measurement: MeasurementText},
                                 icon="plus-minus-variant"
                                 variant="text"
                                 accessibilityLabel="Switch between above and below zero"
-                                onPress={() => temperatureField.onChange(toggleMinusSign(temperatureField.value))}
+                                onPress={() =>
+                                    temperatureField.onChange(toggleMinusSign(String(temperatureField.value)))
+                                }
                                 style={styles.signButton}
                             />
                         </Row>

@@ -1,0 +1,37 @@
+import {Button} from '../../components/Button';
+import {Divider} from '../../components/Divider';
+import {Row} from '../../components/Row';
+import {screenStyles} from '../../styles/screenStyles';
+
+interface MoveButtonsProps {
+    index: number;
+    stopCount: number;
+    onMove: (toIndex: number) => void;
+}
+
+/** The alternative to dragging, for one hand and for assistive technology. */
+export function MoveButtons({index, stopCount, onMove}: MoveButtonsProps) {
+    const buttonProps = {variant: 'text', isCompact: true, style: screenStyles.fill} as const;
+
+    return (
+        <>
+            <Divider />
+            <Row gap="xs">
+                <Button
+                    {...buttonProps}
+                    label="Move up"
+                    icon="arrow-up"
+                    isDisabled={index === 0}
+                    onPress={() => onMove(index - 1)}
+                />
+                <Button
+                    {...buttonProps}
+                    label="Move down"
+                    icon="arrow-down"
+                    isDisabled={index === stopCount - 1}
+                    onPress={() => onMove(index + 1)}
+                />
+            </Row>
+        </>
+    );
+}

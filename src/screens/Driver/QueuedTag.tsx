@@ -1,0 +1,5 @@
+import {Tag} from '../../components/Tag';
+
+export function QueuedTag() {
+    return <Tag label="Queued" tone="warning" icon="cloud-upload-outline" />;
+}

@@ -1,0 +1,109 @@
+import {type ReactElement, useCallback, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import DraggableFlatList, {type RenderItemParams} from 'react-native-draggable-flatlist';
+import {Button} from '../../components/Button';
+import {Stack} from '../../components/Stack';
+import type {DriverRoute, DriverStop} from '../../domain/applyQueueEntries';
+import {isStopPending, isStopWorkable} from '../../domain/routeStops';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
+import {useNow} from '../../hooks/useNow';
+import {buildDriverDonationsQuery} from '../../services/queries/donationQueries';
+import {screenStyles} from '../../styles/screenStyles';
+import {spacing} from '../../styles/tokens';
+import {SpringBack} from './SpringBack';
+import {StopCard} from './StopCard';
+import {useStopOrder} from './useStopOrder';
+
+/** Without it, the list's pan gesture takes every touch and the list cannot scroll. */
+const DRAG_ACTIVATION_DISTANCE = 16;
+const DROP_ANIMATION_CONFIG = {stiffness: 400, damping: 30, mass: 0.5, energyThreshold: 1e-4};
+const MIN_HIDDEN_STOP_COUNT = 2;
+
+interface StopListProps {
+    route: DriverRoute;
+    /** False for an upcoming day, on which no stop is next yet. */
+    isDue: boolean;
+    renderHeader: (stops: DriverStop[]) => ReactElement;
+    footer: ReactElement;
+}
+
+/** Includes the status, so that a stop collapses when it is finished. */
+function getExpansionKey(stop: DriverStop): string {
+    return `${stop.id}:${stop.status}`;
+}
+
+export function StopList({route, isDue, renderHeader, footer}: StopListProps) {
+    const now = useNow();
+    const {stops, rejectedMove, moveStopToIndex} = useStopOrder(route);
+    const {items: donations} = useLiveQuery(buildDriverDonationsQuery(route.orgId, route.driverId));
+    const [expansionsByKey, setExpansionsByKey] = useState<Record<string, boolean>>({});
+    const [isHistoryVisible, setIsHistoryVisible] = useState(false);
+    const isPlanned = route.status === 'planned';
+    const nextIndex = isDue ? stops.findIndex(isStopPending) : -1;
+    // Only the latest finished stop stays above the next one, which is therefore on screen all day.
+    const hiddenCount = !isHistoryVisible && nextIndex - 1 >= MIN_HIDDEN_STOP_COUNT ? nextIndex - 1 : 0;
+    const hiddenQueuedCount = stops.slice(0, hiddenCount).filter(stop => stop.queuedEntryId).length;
+
+    const setStopExpanded = useCallback((stop: DriverStop, isExpanded: boolean) => {
+        setExpansionsByKey(expansions => ({...expansions, [getExpansionKey(stop)]: isExpanded}));
+    }, []);
+
+    function renderStop({item: stop, drag, isActive}: RenderItemParams<DriverStop>) {
+        const index = stops.indexOf(stop);
+        return (
+            <View style={styles.item}>
+                <SpringBack move={rejectedMove?.stopId === stop.id ? rejectedMove : null}>
+                    <StopCard
+                        routeId={route.id}
+                        stop={stop}
+                        donation={donations?.find(donation => donation.id === stop.donationId)}
+                        index={index}
+                        stopCount={stops.length}
+                        now={now}
+                        isNext={index === nextIndex}
+                        isWorkable={isStopWorkable(stop, stops)}
+                        isExpanded={expansionsByKey[getExpansionKey(stop)] ?? index === nextIndex}
+                        isDragging={isActive}
+                        onExpandedChange={setStopExpanded}
+                        onDragStart={isPlanned ? drag : undefined}
+                        onMove={isPlanned ? moveStopToIndex : undefined}
+                    />
+                </SpringBack>
+            </View>
+        );
+    }
+
+    return (
+        <DraggableFlatList
+            data={stops.slice(hiddenCount)}
+            keyExtractor={stop => stop.id}
+            renderItem={renderStop}
+            onDragEnd={({from, to}) => moveStopToIndex(from, to)}
+            activationDistance={DRAG_ACTIVATION_DISTANCE}
+            animationConfig={DROP_ANIMATION_CONFIG}
+            containerStyle={screenStyles.fill}
+            contentContainerStyle={[screenStyles.content, styles.content]}
+            ListHeaderComponent={
+                <Stack style={styles.item}>
+                    {renderHeader(stops)}
+                    {hiddenCount > 0 && (
+                        <Button
+                            label={`Show ${hiddenCount} earlier stops${hiddenQueuedCount > 0 ? ` (${hiddenQueuedCount} queued)` : ''}`}
+                            icon="chevron-down"
+                            variant="secondaryText"
+                            isCompact
+                            onPress={() => setIsHistoryVisible(true)}
+                        />
+                    )}
+                </Stack>
+            }
+            ListFooterComponent={footer}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    // The list measures its cells to animate a drag, and would not count a gap between them.
+    content: {gap: 0},
+    item: {paddingBottom: spacing.md},
+});

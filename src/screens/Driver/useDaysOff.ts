@@ -1,0 +1,38 @@
+import {useState} from 'react';
+import {useToast} from '../../components/useToast';
+import type {IsoDate} from '../../entities/fields';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useLiveDocument} from '../../hooks/useLiveDocument';
+import {useOperation} from '../../hooks/useOperation';
+import {buildMemberQuery} from '../../services/queries/teamQueries';
+
+/** The driver's days off, sorted. A change shows at once, and is undone if the server refuses it. */
+export function useDaysOff() {
+    const showToast = useToast();
+    const {id, orgId} = useCurrentUser();
+    const {status, item: member} = useLiveDocument(orgId === null ? null : buildMemberQuery(orgId, id));
+    const {run} = useOperation('setDayOff');
+    const [changesByDate, setChangesByDate] = useState<Record<IsoDate, boolean>>({});
+    const [savingDates, setSavingDates] = useState<IsoDate[]>([]);
+
+    async function setDayOff(date: IsoDate, isDayOff: boolean) {
+        // Two requests for one date could reach the server out of order.
+        if (savingDates.includes(date)) {
+            return;
+        }
+        setSavingDates(dates => [...dates, date]);
+        setChangesByDate(changes => ({...changes, [date]: isDayOff}));
+        const outcome = await run({date, isDayOff});
+        setSavingDates(dates => dates.filter(savingDate => savingDate !== date));
+        if (outcome.status === 'failed') {
+            setChangesByDate(({[date]: _refusedChange, ...changes}) => changes);
+            showToast(outcome.error.details.userMessage, {tone: 'error'});
+        }
+    }
+
+    const daysOff = member
+        ? [...new Set([...member.daysOff, ...Object.keys(changesByDate)])].filter(date => changesByDate[date] ?? true)
+        : undefined;
+
+    return {status, daysOff: daysOff?.sort(), setDayOff};
+}

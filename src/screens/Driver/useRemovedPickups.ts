@@ -1,0 +1,24 @@
+import {useState} from 'react';
+import {listRemovedPickups} from '../../domain/routeStops';
+import type {Route, Stop} from '../../entities/Route';
+
+/** Collects the pickups that leave `routes`, such as between the cached routes and the server's, until dismissed. */
+export function useRemovedPickups(routes: Route[] | undefined) {
+    const [previousRoutes, setPreviousRoutes] = useState(routes);
+    const [removedPickups, setRemovedPickups] = useState<Stop[]>([]);
+
+    if (routes && routes !== previousRoutes) {
+        setPreviousRoutes(routes);
+        setRemovedPickups([...removedPickups, ...listRemovedPickups(previousRoutes ?? [], routes)]);
+    }
+
+    // A pickup that moved to another day, or was assigned to this driver again, is not removed.
+    const pendingDonationIds = new Set(
+        routes?.flatMap(route => route.stops.filter(stop => stop.status === 'pending').map(stop => stop.donationId)),
+    );
+
+    return {
+        removedPickups: removedPickups.filter(pickup => !pendingDonationIds.has(pickup.donationId)),
+        dismissRemovedPickups: () => setRemovedPickups([]),
+    };
+}
