@@ -1,6 +1,8 @@
 import {randomUUID} from 'node:crypto';
+import {setImmediate} from 'node:timers/promises';
 import {deleteApp} from 'firebase/app';
 import {inMemoryPersistence, signInWithCustomToken} from 'firebase/auth';
+import {disableNetwork} from 'firebase/firestore';
 import {projectId as developmentProjectId} from '../../dev/emulatorEnvironment';
 import {host, ports} from '../../dev/ports';
 import {createDataServices} from '../../src/services/createDataServices';
@@ -50,7 +52,15 @@ export function createNodeClient({
         fileStorage: suspendOnClose(deviceState.fileStorage),
         localNotifications: suspendOnClose(deviceState.localNotifications),
     });
-    const {session} = dataServices;
+    const {session, connection} = dataServices;
+
+    // The emulator sometimes corrupts a gRPC stream (https://github.com/firebase/firebase-tools/issues/8654), and the
+    // SDK then backs off for a minute. A phone uses WebChannel instead of gRPC.
+    connection.subscribe((state, previousState) => {
+        if (previousState.isServerReachable && !state.isServerReachable) {
+            void dataServices.reconnect();
+        }
+    });
 
     return {
         ...dataServices,
@@ -66,9 +76,14 @@ export function createNodeClient({
         /** Ends the client as killing the app would: the device's state stays as it is. */
         async close() {
             isClosed = true;
+            // The session starts listeners when Auth reports its user, which must not happen after they are stopped.
+            await firebase.auth.authStateReady();
+            await setImmediate();
             // Without an account, the stores cancel their timers.
             session.setState({status: 'signedOut', userId: null, user: null});
             dataServices.liveQueries.stopListeners();
+            // Waits for a reconnection that is under way, which a deleted app would reject.
+            await disableNetwork(firebase.firestore);
             await deleteApp(firebase.app);
         },
     };

@@ -8,7 +8,10 @@ import {startTestDevice, type TestDevice} from './startTestDevice';
 
 /** A test server with the real rules and the real clock. Call it at the top level: it closes each test's devices. */
 export function setUpDeviceTests() {
-    const server = setUpTestServer({clock: {getTime: () => new Date().getTime()}});
+    // Tests mock `Date.now` to set the device clock, which the `Date` constructor does not read.
+    const clock = {getTime: () => new Date().getTime()};
+    // The emulator keeps the listeners of a closed stream, and clearing their project then fails.
+    const server = setUpTestServer({clock}, {shouldClearOnClose: false});
     const devices: TestDevice[] = [];
 
     beforeAll(async () => {
