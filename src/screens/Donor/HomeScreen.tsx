@@ -12,6 +12,7 @@ import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useNow} from '../../hooks/useNow';
 import {useNavigation} from '../../navigation/useNavigation';
 import {screenStyles} from '../../styles/screenStyles';
+import {ImpactSummaryCard} from '../Impact/ImpactSummaryCard';
 import {ConnectionBanner} from '../shared/ConnectionBanner';
 import {QueryPlaceholder} from '../shared/QueryPlaceholder';
 import {ActiveSectionHeader} from './home/ActiveSectionHeader';
@@ -34,6 +35,7 @@ export function HomeScreen() {
     const header = (
         <Stack>
             <ScreenHeader eyebrow={user.displayName} title="Your donations" />
+            <ImpactSummaryCard />
             {rows.length > 0 && <ActiveSectionHeader isEmpty={active.length === 0} />}
         </Stack>
     );
