@@ -127,6 +127,10 @@ service cloud.firestore {
       allow read: if isOwner(resource.data.donorId) || isStaffOf(resource.data.orgId);
     }
 
+    match /yearlyTotals/{totalsId} {
+      allow read: if isOwner(resource.data.donorId) || isStaffOf(resource.data.orgId);
+    }
+
     match /impactTotals/{totalsId} {
       allow read: if isOwner(resource.data.ownerId) || isStaffOf(resource.data.ownerId);
     }

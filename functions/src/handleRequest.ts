@@ -13,7 +13,7 @@ import {seriesHandlers} from './series/operations';
 import {signInHandlers} from './signIn/operations';
 import {teamHandlers} from './team/operations';
 
-const handlers: Partial<OperationHandlers> = {
+const handlers: OperationHandlers = {
     ...signInHandlers,
     ...accountHandlers,
     ...geocodingHandlers,
@@ -30,11 +30,7 @@ function dispatchOperation<Name extends OperationName>(
     caller: Caller,
     {operation, requestId, input}: OperationPayload<Name>,
 ) {
-    const handler = handlers[operation];
-    if (!handler) {
-        throw new Error(`No handler: operation=${operation}`);
-    }
-    return handler({...caller, dependencies, operation, requestId}, input);
+    return handlers[operation]({...caller, dependencies, operation, requestId}, input);
 }
 
 /** Validates `payload` and runs its operation. Rejects only with an `OperationError`. */

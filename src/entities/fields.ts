@@ -7,6 +7,9 @@ export type EpochMs = number;
 /** A calendar day as `yyyy-MM-dd`. */
 export type IsoDate = string;
 
+/** A calendar month as `yyyy-MM`. */
+export type IsoMonth = string;
+
 const MAX_EPOCH_MS = Date.UTC(3000, 0, 1);
 
 // An id becomes a Firestore path segment, so the pattern excludes "/" and the reserved "__name__" form.

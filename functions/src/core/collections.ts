@@ -1,7 +1,9 @@
 import type {CollectionReference, Firestore} from 'firebase-admin/firestore';
+import type {Delivery} from '../../../src/entities/Delivery';
 import type {Donation, DonationContact} from '../../../src/entities/Donation';
 import type {DonationSeries} from '../../../src/entities/DonationSeries';
 import type {EpochMs} from '../../../src/entities/fields';
+import type {ImpactTotals, YearlyTotals} from '../../../src/entities/ImpactTotals';
 import type {Notification} from '../../../src/entities/Notification';
 import type {Invite, Member, Organization} from '../../../src/entities/Organization';
 import type {Photo} from '../../../src/entities/Photo';
@@ -43,6 +45,9 @@ export function getCollections(firestore: Firestore) {
         thumbnails: getCollection<Photo>(firestore, 'thumbnails'),
         notifications: getCollection<Notification>(firestore, 'notifications'),
         reports: getCollection<Report>(firestore, 'reports'),
+        deliveries: getCollection<Delivery>(firestore, 'deliveries'),
+        impactTotals: getCollection<ImpactTotals>(firestore, 'impactTotals'),
+        yearlyTotals: getCollection<YearlyTotals>(firestore, 'yearlyTotals'),
         requests: getCollection<RequestRecord>(firestore, 'requests'),
         rateLimits: getCollection<RateLimitRecord>(firestore, 'rateLimits'),
     };

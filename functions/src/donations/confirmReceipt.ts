@@ -37,7 +37,10 @@ function correctReceipt(context: OperationContext, donation: Donation, received:
 
 export const confirmReceipt = defineOperation<'confirmReceipt'>({
     roles: STAFF_ROLES,
-    prefetch: getDonationReferences,
+    prefetch: (collections, input) => [
+        ...getDonationReferences(collections, input),
+        collections.deliveries.doc(input.donationId),
+    ],
     async run(context, {donationId, measurement}) {
         const {collections, documents, user} = context;
         const donation = await requireDonation(context, donationId);

@@ -1,7 +1,6 @@
 import {accountJobs} from '../accounts/jobs';
 import {donationJobs} from '../donations/jobs';
 import {photoJobs} from '../photos/jobs';
-import {recordJobs} from '../records/jobs';
 import {seriesJobs} from '../series/jobs';
 import type {Jobs} from './Job';
 
@@ -9,6 +8,5 @@ export const scheduledJobs: Jobs = {
     ...donationJobs,
     ...photoJobs,
     ...seriesJobs,
-    ...recordJobs,
     ...accountJobs,
 };

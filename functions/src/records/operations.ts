@@ -1,3 +1,5 @@
 import type {OperationHandlers} from '../core/defineOperation';
+import {confirmReceiptStatement} from './confirmReceiptStatement';
+import {getReceiptIssuer} from './getReceiptIssuer';
 
-export const recordHandlers = {} satisfies Partial<OperationHandlers>;
+export const recordHandlers = {confirmReceiptStatement, getReceiptIssuer} satisfies Partial<OperationHandlers>;

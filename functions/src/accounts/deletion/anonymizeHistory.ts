@@ -1,14 +1,9 @@
-import {FieldValue, type Query, type UpdateData} from 'firebase-admin/firestore';
+import {FieldValue} from 'firebase-admin/firestore';
 import {getCollections} from '../../core/collections';
 import type {Dependencies} from '../../core/Dependencies';
 import {runTransaction} from '../../core/runTransaction';
 import {forEachDocument} from '../../jobs/forEachDocument';
-
-const UPDATE_CONCURRENCY = 10;
-
-function updateDocuments<Data>(query: Query<Data>, changes: UpdateData<Data>): Promise<void> {
-    return forEachDocument(query.select(), ({ref}) => ref.update(changes as object), {concurrency: UPDATE_CONCURRENCY});
-}
+import {updateDocuments} from '../../jobs/updateDocuments';
 
 /** A route keeps `driverId`, which is part of its id. Without the profile it identifies nobody. */
 function removeStopPhotos(dependencies: Dependencies, driverId: string): Promise<void> {

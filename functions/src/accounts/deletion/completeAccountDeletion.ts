@@ -1,5 +1,6 @@
 import {getCollections} from '../../core/collections';
 import type {Dependencies} from '../../core/Dependencies';
+import {anonymizeRecords} from '../../records/anonymizeRecords';
 import {dissolveOrganization} from '../../team/dissolveOrganization';
 import {getAccountDeletions, type AccountDeletion} from './accountDeletions';
 import {anonymizeDonorDonations} from './anonymizeDonorDonations';
@@ -20,6 +21,7 @@ export async function completeAccountDeletion(
     // The donations come first: until they are anonymized, their steps can write new events and notifications.
     await anonymizeDonorDonations(dependencies, userId);
     await anonymizeHistory(dependencies, userId);
+    await anonymizeRecords(dependencies, userId);
     await deleteOwnedDocuments(dependencies, userId);
     await getAccountDeletions(firestore).doc(userId).delete();
 }

@@ -116,6 +116,7 @@ export function submitStopEntry(request: OperationRequest, submission: StopSubmi
             ...submission.stops.flatMap(stop => [
                 getStopRecords(firestore).doc(stop.stopId),
                 ...getDonationReferences(collections, stop),
+                ...(stop.kind === 'dropoff' ? [collections.deliveries.doc(stop.donationId)] : []),
             ]),
         ],
     );

@@ -1,3 +1,0 @@
-import type {Jobs} from '../jobs/Job';
-
-export const recordJobs: Jobs = {};
