@@ -19,7 +19,7 @@ export interface NavigationAdapter {
      * latest root is restored when Android recreates the activity.
      */
     setRoot(root: NavigationRoot): void;
-    /** Closes all modals and shows the first screen of the tab. Does nothing unless a role's tabs are shown. */
+    /** Shows the first screen of the tab. Does nothing without tabs or while a modal, which may hold input, is open. */
     selectTab(tabName: TabName): void;
     /** A count of 0 removes the badge. The count is kept across `setRoot` calls. */
     setTabBadge(tabName: TabName, count: number): void;

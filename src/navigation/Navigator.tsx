@@ -50,6 +50,10 @@ export class Navigator {
         return this.tabs.some(tab => this.openScreens.has(tab.screen.id));
     }
 
+    isShowingModal(): boolean {
+        return this.modalIds.length > 0;
+    }
+
     setScreenVisible(screenId: string, isVisible: boolean): void {
         this.openScreens.get(screenId)?.setVisible(isVisible);
         if (isVisible && this.tabs.some(tab => tab.screen.id === screenId)) {

@@ -56,7 +56,7 @@ export function createNavigationAdapter(host: NavigationHost): NavigationAdapter
             }
         },
         selectTab(tabName) {
-            if (navigator?.isShowingTabs()) {
+            if (navigator?.isShowingTabs() && !navigator.isShowingModal()) {
                 navigator.selectTab(tabName);
             }
         },
