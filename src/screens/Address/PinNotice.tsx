@@ -12,7 +12,7 @@ export function PinNotice({pin}: {pin: Pin | null}) {
         );
     }
     return pin.isExact ? (
-        <Notice tone="success" title="The pin is set" message="Drivers will go to this spot. Tap the map to move it." />
+        <Notice tone="success" title="The pin is set" message="Tap the map to adjust it." />
     ) : (
         <Notice icon="gesture-tap" title="The pin is approximate" message="Tap the map to move it to the entrance." />
     );

@@ -33,7 +33,7 @@ export function PinStep({form, pin, onPinChange, onSearchAgain, onResolved}: Pin
     const resolveAddress = useOperation('resolveAddress');
     const mapHeight = useWindowDimensions().height * MAP_HEIGHT_RATIO;
     const [isPinRequested, setIsPinRequested] = useState(false);
-    // A device position has no street address, so the user types one. Other text is tied to the search that placed the pin.
+    // A device position has no street address, so the user types one. Any other text changes only through a search.
     const [isTextEditable] = useState(pin?.source === 'device');
 
     const submit = form.handleSubmit(async texts => {
@@ -68,7 +68,6 @@ export function PinStep({form, pin, onPinChange, onSearchAgain, onResolved}: Pin
                     />
                 </RowGroup>
             )}
-            <PinNotice pin={pin} />
             <Field error={isPinRequested && !pin ? 'Tap the map to place the pin.' : undefined}>
                 <MapView
                     accessibilityLabel="Map with the address pin"
@@ -80,6 +79,7 @@ export function PinStep({form, pin, onPinChange, onSearchAgain, onResolved}: Pin
                     }}
                 />
             </Field>
+            <PinNotice pin={pin} />
             {!pin?.isExact && <CurrentLocationButton onPosition={position => onPinChange(toDevicePin(position))} />}
             <ControlledTextField
                 control={form.control}

@@ -56,8 +56,7 @@ export function CodeStep({phone, title, submitLabel, submitVariant, onVerified, 
                 error={codeError}
                 hint={`${LIMITS.signInCodeLength} digits, valid for ${LIMITS.signInCodeValidMinutes} minutes.`}
                 keyboardType="number-pad"
-                autoComplete="sms-otp"
-                textContentType="oneTimeCode"
+                autoComplete="one-time-code"
                 autoFocus
                 inputStyle={codeStyles.input}
             />

@@ -35,7 +35,7 @@ export function NoAccountStep({phone, customToken, onChangeNumber}: NoAccountSte
             <EmptyState
                 illustration="produce"
                 title="No account for this number"
-                message={`${formatPhoneText({e164: phone})} isn’t on Gleanway yet. You can create an account now, without another code.`}
+                message={`${formatPhoneText({e164: phone})} isn’t on Gleanway yet. Create an account now. You won’t need another code.`}
             />
         </FormScreen>
     );

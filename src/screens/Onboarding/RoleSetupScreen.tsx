@@ -1,7 +1,9 @@
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {CategoryTile} from '../../components/CategoryTile';
 import {Icon} from '../../components/Icon';
+import {Logo} from '../../components/Logo';
 import {Notice} from '../../components/Notice';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
@@ -10,8 +12,11 @@ import {Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useIsNarrowLayout} from '../../components/useIsNarrowLayout';
 import {useSession} from '../../hooks/useSession';
+import {useStopQueue} from '../../hooks/useStopQueue';
 import {useNavigation} from '../../navigation/useNavigation';
 import {screenStyles} from '../../styles/screenStyles';
+import {spacing} from '../../styles/tokens';
+import {QueueProblemCard} from '../Driver/QueueProblemCard';
 import {useSignOut} from '../Profile/useSignOut';
 import {ConnectionBanner} from '../shared/ConnectionBanner';
 
@@ -26,7 +31,7 @@ const ROLE_CHOICES = [
         screenName: 'Onboarding/OrganizationSetup',
         category: 'produce',
         title: 'Set up a nonprofit',
-        description: 'Claim food for your food bank or shelter, as its admin.',
+        description: 'Claim food for your food bank or shelter.',
     },
     {
         screenName: 'Onboarding/JoinSetup',
@@ -39,18 +44,25 @@ const ROLE_CHOICES = [
 export function RoleSetupScreen() {
     const {user: removedMember} = useSession();
     const {open} = useNavigation();
+    const {problems} = useStopQueue();
     const signOut = useSignOut();
     const isNarrow = useIsNarrowLayout();
 
     return (
         <Screen isScrollable banner={<ConnectionBanner />}>
-            <ScreenHeader eyebrow={removedMember?.displayName ?? 'Welcome to Gleanway'} title="How will you help?" />
+            <Stack gap="lg" style={styles.header}>
+                <Logo />
+                <ScreenHeader title="How will you help?" subtitle="Choose a role for this account." />
+            </Stack>
             {removedMember?.role === null && (
                 <Notice
                     title="You’re no longer on a team"
-                    message="You were removed from your organization, or it has closed. Your details are saved, so you can join again with a new invite or choose another role."
+                    message="You were removed from your organization, or it has closed. Join again with a new invite, or choose another role."
                 />
             )}
+            {problems.map(problem => (
+                <QueueProblemCard key={problem.entryId} problem={problem} />
+            ))}
             {ROLE_CHOICES.map(({screenName, category, title, description}) => (
                 <Card key={screenName} onPress={() => open(screenName)}>
                     <Row>
@@ -82,3 +94,7 @@ export function RoleSetupScreen() {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    header: {alignItems: 'flex-start', paddingVertical: spacing.sm},
+});

@@ -46,7 +46,7 @@ export function EditScreen() {
             {signInPhone && (
                 <Notice
                     tone="neutral"
-                    message={`You sign in with ${formatPhoneText({e164: signInPhone})}, whatever your contact phone is.`}
+                    message={`You sign in with ${formatPhoneText({e164: signInPhone})}. Changing your contact phone doesn’t change that.`}
                 />
             )}
         </FormScreen>

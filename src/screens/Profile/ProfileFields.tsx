@@ -5,7 +5,7 @@ import {ControlledAddressField} from '../Address/ControlledAddressField';
 import {PhoneField} from '../shared/PhoneField';
 import type {ProfileFormValues} from './profileForm';
 
-const DONOR_PHONE_HINT = 'Only the nonprofit that claims your food and its driver see it.';
+const DONOR_PHONE_HINT = 'Shared only with your matched nonprofit and driver.';
 
 const TEXTS = {
     home: {

@@ -5,12 +5,11 @@ import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import {useIsNarrowLayout} from '../../components/useIsNarrowLayout';
-import {useToast} from '../../components/useToast';
 import {ROLE_LABELS} from '../../domain/labels';
 import type {Member} from '../../entities/Organization';
-import {useAdapters} from '../../hooks/useAdapters';
 import {spacing} from '../../styles/tokens';
 import {formatPhoneText} from '../shared/phoneText';
+import {useExternalLinks} from '../shared/useExternalLinks';
 
 interface MemberRowProps {
     member: Member;
@@ -20,19 +19,14 @@ interface MemberRowProps {
 }
 
 export const MemberRow = memo(function MemberRow({member, isCurrentUser, onManage}: MemberRowProps) {
-    const {links} = useAdapters();
+    const {callPhone} = useExternalLinks();
     const isNarrow = useIsNarrowLayout();
-    const showToast = useToast();
     const {displayName, role, phone} = member;
     const phoneText = formatPhoneText(phone);
 
-    function callMember() {
-        links.openDialer(phone).catch(() => showToast(`This device can’t call ${phoneText}.`, {tone: 'error'}));
-    }
-
     const buttons = (
         <>
-            <IconButton icon="phone" accessibilityLabel={`Call ${displayName}`} onPress={callMember} />
+            <IconButton icon="phone" accessibilityLabel={`Call ${displayName}`} onPress={() => callPhone(phone)} />
             {onManage && (
                 <IconButton
                     icon="dots-vertical"
