@@ -1,4 +1,4 @@
-import {HOUR_MS} from '../../src/domain/durations';
+import {MINUTE_MS} from '../../src/domain/durations';
 import {buildUserQuery} from '../../src/services/queries/documentQueries';
 import {buildDonorActiveQuery} from '../../src/services/queries/donationQueries';
 import {setUpDeviceTests} from '../../test/client/setUpDeviceTests';
@@ -104,7 +104,7 @@ describe('a cold start', () => {
 
     test('reports the time of the suspension as the last update', async () => {
         const {device} = await startDonorDevice();
-        const suspendedAt = Date.now() + HOUR_MS;
+        const suspendedAt = Date.now() + 20 * MINUTE_MS;
         const deviceClock = jest.spyOn(Date, 'now').mockReturnValue(suspendedAt);
         device.client.liveQueries.markSuspended();
         deviceClock.mockRestore();
@@ -198,7 +198,7 @@ describe('a listener', () => {
         liveQueries.markSuspended();
         const {lastUpdatedAt} = connection.getState();
         device.firestoreProxy.pause();
-        jest.spyOn(Date, 'now').mockReturnValue(lastUpdatedAt + 3 * HOUR_MS);
+        jest.spyOn(Date, 'now').mockReturnValue(lastUpdatedAt + 20 * MINUTE_MS);
 
         await reconnect();
         await waitForQuery(liveQueries, buildUserQuery(donor.id), ({status}) => status === 'pending');
