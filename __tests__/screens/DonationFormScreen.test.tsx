@@ -109,6 +109,15 @@ test('a double tap posts once', async () => {
     expect(callOperation).toHaveBeenCalledTimes(1);
 });
 
+test('a tap while the saved form closes sends nothing', async () => {
+    const {callOperation} = renderCopy();
+    await pressButton('Post donation');
+
+    await pressButton('Post donation');
+
+    expect(callOperation).toHaveBeenCalledTimes(1);
+});
+
 test('a save after a timeout keeps the input and the donation id', async () => {
     const {callOperation} = renderCopy();
     callOperation.mockRejectedValueOnce(createTimeoutError('createDonation'));

@@ -78,14 +78,21 @@ export function getPostableTimes(
     return Object.keys(validateDonationTimes(times, now, savedWindowStart)).length === 0 ? times : null;
 }
 
+/** False when the window has begun and too little of it remains. */
+export function isPostable(occurrence: Occurrence, now: EpochMs): boolean {
+    return occurrence.windowStart >= now || getPostableTimes(occurrence, now) !== null;
+}
+
 /** The next occurrence that is neither skipped nor posted. Undefined while the series is paused. */
 export function findNextUnpostedOccurrence(series: DonationSeries, now: EpochMs): Occurrence | undefined {
     if (series.isPaused) {
         return undefined;
     }
     const excludedDates = [...series.skippedDates, ...series.postedDates.map(({date}) => date)];
-    const isPostable = (occurrence: Occurrence) =>
-        !excludedDates.includes(occurrence.date) &&
-        (occurrence.windowStart >= now || getPostableTimes(occurrence, now) !== null);
-    return listOccurrences(series, now, 1, isPostable)[0];
+    return listOccurrences(
+        series,
+        now,
+        1,
+        occurrence => !excludedDates.includes(occurrence.date) && isPostable(occurrence, now),
+    )[0];
 }

@@ -24,7 +24,7 @@ function buildNominalWindow(preset: WindowPreset, selectedAt: EpochMs, timeZone:
 
     switch (preset) {
         case 'nextTwoHours':
-            return {windowStart: 0, windowEnd: 0};
+            return {windowStart: 0, windowEnd: 0}; // Always in the past, so it starts at `now`.
         case 'tonight':
             return buildWindow(selectedAt < toZonedTime(today, NIGHT_END_HOUR * 60, timeZone) ? -1 : 0, EVENING_HOURS);
         case 'tomorrow':

@@ -36,7 +36,13 @@ export function PhotoThumbnail({
             onPress={onPress}
             style={[styles.thumbnail, {width: size, height: size, backgroundColor: colors.surfaceVariant}]}>
             {uri ? (
-                <Image source={{uri}} alt="" cachePolicy="memory" contentFit="cover" style={StyleSheet.absoluteFill} />
+                <Image
+                    source={{uri}}
+                    accessibilityLabel=""
+                    cachePolicy="memory"
+                    contentFit="cover"
+                    style={StyleSheet.absoluteFill}
+                />
             ) : (
                 <Icon name="image-outline" size={28} tone="secondary" />
             )}

@@ -4,6 +4,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '../../components/IconButton';
 import {Row} from '../../components/Row';
+import {screenStyles} from '../../styles/screenStyles';
 import {MediaScreen} from './MediaScreen';
 import type {PhotoSource} from './PhotoSource';
 import {ViewerPage} from './ViewerPage';
@@ -15,6 +16,8 @@ export function ViewerScreen({photos, initialIndex = 0}: ViewerScreenProps) {
     const pageWidth = useWindowDimensions().width - insets.left - insets.right;
     const isMotionReduced = useReducedMotion();
     const list = useRef<FlatList<PhotoSource>>(null);
+    // A horizontal list does not stretch its items, so each page takes the list's measured height.
+    const [pageHeight, setPageHeight] = useState(0);
     const [pageIndex, setPageIndex] = useState(initialIndex);
     const hasSeveralPhotos = photos.length > 1;
 
@@ -53,11 +56,12 @@ export function ViewerScreen({photos, initialIndex = 0}: ViewerScreenProps) {
                 showsHorizontalScrollIndicator={false}
                 data={photos}
                 initialScrollIndex={initialIndex}
-                contentContainerStyle={styles.pages}
+                style={screenStyles.fill}
+                onLayout={event => setPageHeight(event.nativeEvent.layout.height)}
                 getItemLayout={(_, index) => ({index, length: pageWidth, offset: index * pageWidth})}
                 onScroll={event => setPageIndex(Math.round(event.nativeEvent.contentOffset.x / pageWidth))}
                 renderItem={({item, index}) => (
-                    <View style={[styles.pages, {width: pageWidth}]}>
+                    <View style={{width: pageWidth, height: pageHeight}}>
                         <ViewerPage photo={item} label={`Photo ${index + 1}`} />
                     </View>
                 )}
@@ -67,6 +71,5 @@ export function ViewerScreen({photos, initialIndex = 0}: ViewerScreenProps) {
 }
 
 const styles = StyleSheet.create({
-    pages: {height: '100%'},
     pageButtons: {justifyContent: 'space-between'},
 });

@@ -44,7 +44,8 @@ export function useDonationForm(source?: DonationSource) {
     const [defaultValues] = useState(() => createDonationDraft(source?.address ?? user.address, context, Date.now()));
     const [photoStore] = useState(() => createPhotoUploadStore(savedPhotoIds, compressPhoto, callOperation));
     const [submitError, setSubmitError] = useState<string | null>(null);
-    const isSaving = useRef(false);
+    // A ref, because a second tap can arrive before the next render, or while the saved form slides away.
+    const progress = useRef({isSaving: false, isSaved: false});
     const form = useForm<DonationDraft, unknown, DonationInput>({
         defaultValues,
         resolver: createDraftResolver(draft => parseDonationDraft(draft, context, Date.now())),
@@ -59,6 +60,7 @@ export function useDonationForm(source?: DonationSource) {
     async function saveDonation(donation: DonationInput) {
         const outcome = await run({donationId, donation});
         if (outcome.status === 'succeeded') {
+            progress.current.isSaved = true;
             close();
             showToast(editedDonation ? 'Changes saved' : 'Donation posted');
         } else if (outcome.status === 'failed') {
@@ -79,11 +81,11 @@ export function useDonationForm(source?: DonationSource) {
     }
 
     async function submitForm() {
-        if (!isSaving.current) {
-            isSaving.current = true;
+        if (!progress.current.isSaving && !progress.current.isSaved) {
+            progress.current.isSaving = true;
             setSubmitError(null);
             await form.handleSubmit(uploadAndSave)();
-            isSaving.current = false;
+            progress.current.isSaving = false;
         }
     }
 

@@ -7,7 +7,7 @@ import {toEndMinute, type SeriesDraft} from '../../../domain/drafts/seriesDraft'
 import {MINUTE_MS} from '../../../domain/durations';
 import {formatWallClockMinute, formatWeekday, ISO_WEEKDAYS} from '../../../domain/formatSchedule';
 import {formatWindow} from '../../../domain/formatTime';
-import {listOccurrences} from '../../../domain/seriesSchedule';
+import {isPostable, listOccurrences} from '../../../domain/seriesSchedule';
 import {MINUTES_PER_DAY} from '../../../entities/DonationSeries';
 import {useNow} from '../../../hooks/useNow';
 import {TimeRow} from '../form/TimeRow';
@@ -38,7 +38,7 @@ function getRowProps(minute: number, onChange: (minuteOfDay: number) => void) {
     } as const;
 }
 
-export function ScheduleFields() {
+export function ScheduleFields({isNewSeries}: {isNewSeries: boolean}) {
     const now = useNow();
     const address = useWatch<SeriesDraft, 'address'>({name: 'address'});
     const weekdays = useController<SeriesDraft, 'weekdays'>({name: 'weekdays'});
@@ -52,7 +52,9 @@ export function ScheduleFields() {
         endMinute: end.field.value,
         bestBeforeOffsetMinutes: offset.field.value,
     };
-    const [nextOccurrence] = listOccurrences(schedule, now, 1);
+    const [firstOccurrence] = isNewSeries
+        ? listOccurrences(schedule, now, 1, occurrence => isPostable(occurrence, now))
+        : [];
 
     function moveWindow(startMinute: number) {
         start.field.onChange(startMinute);
@@ -75,7 +77,7 @@ export function ScheduleFields() {
             </Field>
             <Field
                 label="When can it be picked up?"
-                hint={nextOccurrence && `Next pickup: ${formatWindow({...nextOccurrence, ...address}, now)}`}
+                hint={firstOccurrence && `First pickup: ${formatWindow({...firstOccurrence, ...address}, now)}`}
                 error={end.fieldState.error?.message}>
                 <RowGroup>
                     <TimeRow title="From" {...getRowProps(schedule.startMinute, moveWindow)} />

@@ -1,8 +1,9 @@
 import {DonationCard, type DonationCardLine} from '../../../components/DonationCard';
 import {formatQuantity} from '../../../domain/formatQuantity';
-import {formatWeekdays} from '../../../domain/formatSchedule';
-import {formatWindow} from '../../../domain/formatTime';
-import {listOccurrences} from '../../../domain/seriesSchedule';
+import {formatWallClockMinute, formatWeekdays} from '../../../domain/formatSchedule';
+import {formatTime} from '../../../domain/formatTime';
+import {toIsoDate} from '../../../domain/routeDates';
+import {buildOccurrence} from '../../../domain/seriesSchedule';
 import type {DonationSeries} from '../../../entities/DonationSeries';
 import type {EpochMs} from '../../../entities/fields';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
@@ -13,11 +14,13 @@ interface SeriesCardProps {
     onPress?: () => void;
 }
 
-function describeNextPickup(series: DonationSeries, now: EpochMs): DonationCardLine {
-    const [occurrence] = listOccurrences(series, now, 1, ({date}) => !series.skippedDates.includes(date));
-    return occurrence && !series.isPaused
-        ? {icon: 'clock-outline', text: `Next: ${formatWindow({...occurrence, ...series.address}, now)}`}
-        : {icon: 'pause-circle-outline', text: 'Paused', isUrgent: true};
+const PAUSED_LINE: DonationCardLine = {icon: 'pause-circle-outline', text: 'Paused', isUrgent: true};
+
+/** The end is formatted as an instant, which adds the pickup's zone when the device's differs. */
+function formatUsualWindow(series: DonationSeries, now: EpochMs): string {
+    const {timeZone} = series.address;
+    const {windowEnd} = buildOccurrence(series, toIsoDate(now, timeZone));
+    return `${formatWallClockMinute(series.startMinute)} – ${formatTime(windowEnd, timeZone)}`;
 }
 
 export function SeriesCard({series, now, onPress}: SeriesCardProps) {
@@ -30,7 +33,8 @@ export function SeriesCard({series, now, onPress}: SeriesCardProps) {
             category={series.category}
             lines={[
                 {icon: 'calendar-sync-outline', text: `${formatWeekdays(series.weekdays)} · ${amount}`},
-                describeNextPickup(series, now),
+                {icon: 'clock-outline', text: formatUsualWindow(series, now)},
+                ...(series.isPaused ? [PAUSED_LINE] : []),
             ]}
             onPress={onPress}
         />

@@ -3,7 +3,7 @@ import {Notice} from '../../../components/Notice';
 import {RowGroup} from '../../../components/RowGroup';
 import {Screen} from '../../../components/Screen';
 import {SectionHeader} from '../../../components/SectionHeader';
-import {listOccurrences} from '../../../domain/seriesSchedule';
+import {isPostable, listOccurrences} from '../../../domain/seriesSchedule';
 import type {DonationSeries} from '../../../entities/DonationSeries';
 import {useNow} from '../../../hooks/useNow';
 import {useNavigation} from '../../../navigation/useNavigation';
@@ -21,7 +21,9 @@ export function SeriesDetail({series}: {series: DonationSeries}) {
     const {pauseSeries, resumeSeries, endSeries, isPausePending, isEndPending} = useSeriesActions(series);
     const dateCount = Math.max(MIN_LISTED_DATE_COUNT, LISTED_WEEK_COUNT * series.weekdays.length);
     const occurrences = listOccurrences(series, now, dateCount).filter(
-        ({date}) => !series.isPaused || series.postedDates.some(postedDate => postedDate.date === date),
+        occurrence =>
+            series.postedDates.some(({date}) => date === occurrence.date) ||
+            (!series.isPaused && isPostable(occurrence, now)),
     );
     const editAction = {
         label: 'Edit',

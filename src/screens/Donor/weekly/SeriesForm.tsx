@@ -48,7 +48,7 @@ export function SeriesForm({series}: {series?: DonationSeries}) {
                     <Notice message="Changes also apply to posted dates that nobody has claimed. Claimed dates stay as they are." />
                 )}
                 <FoodFields />
-                <ScheduleFields />
+                <ScheduleFields isNewSeries={!series} />
                 <PickupAddressField />
                 <DetailFields />
             </FormScreen>
