@@ -52,6 +52,11 @@ export async function takeProofPhoto(page: Page) {
     await expect(page.getByRole('button', {name: 'View proof photo'})).toBeVisible();
 }
 
+export async function startRoute(page: Page) {
+    await page.getByRole('button', {name: 'Start route'}).click();
+    await expect(page.getByRole('button', {name: 'Mark done'})).toBeVisible();
+}
+
 export async function completeNextStop(page: Page, note: string) {
     await page.getByRole('button', {name: 'Mark done'}).click();
     await page.getByRole('textbox', {name: 'Note'}).fill(note);

@@ -1,3 +1,4 @@
+import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {IconCircle} from '../../components/IconCircle';
@@ -41,7 +42,6 @@ function formatProblemAction({action, stops}: QueueProblem): string | null {
     }
     const status = action.operation === 'failStop' ? 'failed' : 'done';
     return [
-        stops.map(stop => stop.title).join(', '),
         formatStopOutcome({kind: firstStop.kind, status, doneAt: action.doneAt}),
         ...(action.operation === 'failStop' ? [ISSUE_REASON_LABELS[action.reason]] : []),
     ].join(' · ');
@@ -87,7 +87,12 @@ export function QueueProblemCard({problem, defaultOrganization}: QueueProblemCar
                 </Text>
             </Row>
             <Stack gap="xs">
-                {actionText && <Text variant="bodyStrong">{actionText}</Text>}
+                {actionText && (
+                    <View>
+                        <Text variant="bodyStrong">{problem.stops.map(stop => stop.title).join(', ')}</Text>
+                        <Text>{actionText}</Text>
+                    </View>
+                )}
                 <Text tone="secondary">{[problem.userMessage, message].filter(Boolean).join(' ')}</Text>
             </Stack>
             <ProofPreview note={problem.action?.note} entryId={problem.entryId} />

@@ -70,7 +70,6 @@ export function RouteScreen() {
             <StopList
                 key={route.id}
                 route={route}
-                isDue={isDue}
                 renderHeader={stops => (
                     <>
                         {renderHeader(stops)}

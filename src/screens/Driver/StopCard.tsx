@@ -48,7 +48,11 @@ export const StopCard = memo(function StopCard(props: StopCardProps) {
                     aria-expanded={isExpanded}
                     onPress={() => onExpandedChange(stop, !isExpanded)}
                     onLongPress={onDragStart}
-                    style={[styles.header, onDragStart && styles.headerBesideHandle]}>
+                    style={[
+                        styles.header,
+                        onDragStart && styles.headerBesideHandle,
+                        isExpanded && styles.headerAboveBody,
+                    ]}>
                     {isExpanded && isPending ? (
                         <ExpandedStopHeader {...headerProps} isNext={isNext} hasTile={!onDragStart} />
                     ) : (
@@ -74,16 +78,12 @@ export const StopCard = memo(function StopCard(props: StopCardProps) {
             {isExpanded && isPending && (
                 <Stack gap="sm" style={styles.body}>
                     <StopDetails stop={stop} donation={donation} />
-                    <StopActions routeId={routeId} stop={stop} isWorkable={props.isWorkable} isPrimary={!onMove} />
+                    <StopActions routeId={routeId} stop={stop} isWorkable={props.isWorkable} isPrimary={isNext} />
                     {onMove && (
                         <MoveButtons
                             index={index}
                             stopCount={props.stopCount}
-                            onMove={toIndex => {
-                                // Keeps the buttons on this stop when it ceases to be the next one.
-                                onExpandedChange(stop, true);
-                                onMove(index, toIndex);
-                            }}
+                            onMove={toIndex => onMove(index, toIndex)}
                         />
                     )}
                 </Stack>
@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
     headerRow: {flexDirection: 'row'},
     header: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: CARD_PADDING},
     headerBesideHandle: {paddingRight: 0},
+    headerAboveBody: {paddingBottom: spacing.sm},
     handle: {alignItems: 'center', justifyContent: 'center', width: sizes.control},
-    body: {marginTop: -spacing.xs, paddingHorizontal: CARD_PADDING, paddingBottom: spacing.sm},
+    body: {paddingHorizontal: CARD_PADDING, paddingBottom: spacing.sm},
 });

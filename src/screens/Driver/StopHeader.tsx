@@ -38,10 +38,12 @@ export function CompactStopHeader({
             <Stack gap="xs" style={screenStyles.fill}>
                 <View>
                     <Text variant="cardTitle" numberOfLines={2}>
-                        {stop.name}
+                        {isPending || stop.kind === 'pickup' ? stop.name : stop.donation.title}
                     </Text>
                     <Text variant="caption" tone="secondary" numberOfLines={2}>
-                        {isPending ? STOP_KIND_LABELS[stop.kind] : formatStopOutcome(stop)} · {stop.donation.title}
+                        {isPending
+                            ? `${STOP_KIND_LABELS[stop.kind]} · ${stop.donation.title}`
+                            : formatStopOutcome(stop)}
                     </Text>
                     {isPending && stop.kind === 'pickup' && (
                         <Text variant="captionStrong" tone={isLate ? 'error' : 'primary'}>

@@ -2,6 +2,7 @@ import {type ReactElement, useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import DraggableFlatList, {type RenderItemParams} from 'react-native-draggable-flatlist';
 import {Button} from '../../components/Button';
+import {IconText} from '../../components/IconText';
 import {Stack} from '../../components/Stack';
 import type {DriverRoute, DriverStop} from '../../domain/applyQueueEntries';
 import {isStopPending, isStopWorkable} from '../../domain/routeStops';
@@ -12,17 +13,16 @@ import {screenStyles} from '../../styles/screenStyles';
 import {spacing} from '../../styles/tokens';
 import {SpringBack} from './SpringBack';
 import {StopCard} from './StopCard';
+import {useScrollToNextStop} from './useScrollToNextStop';
 import {useStopOrder} from './useStopOrder';
 
-/** Without it, the list's pan gesture takes every touch and the list cannot scroll. */
-const DRAG_ACTIVATION_DISTANCE = 16;
+/** The pan gesture must activate after scrolling does, and before it once a stop is held. */
+const PAN_ACTIVATION_DISTANCES = {idle: 24, dragging: 1};
 const DROP_ANIMATION_CONFIG = {stiffness: 400, damping: 30, mass: 0.5, energyThreshold: 1e-4};
 const MIN_HIDDEN_STOP_COUNT = 2;
 
 interface StopListProps {
     route: DriverRoute;
-    /** False for an upcoming day, on which no stop is next yet. */
-    isDue: boolean;
     renderHeader: (stops: DriverStop[]) => ReactElement;
     footer: ReactElement;
 }
@@ -32,17 +32,21 @@ function getExpansionKey(stop: DriverStop): string {
     return `${stop.id}:${stop.status}`;
 }
 
-export function StopList({route, isDue, renderHeader, footer}: StopListProps) {
+export function StopList({route, renderHeader, footer}: StopListProps) {
     const now = useNow();
     const {stops, rejectedMove, moveStopToIndex} = useStopOrder(route);
     const {items: donations} = useLiveQuery(buildDriverDonationsQuery(route.orgId, route.driverId));
     const [expansionsByKey, setExpansionsByKey] = useState<Record<string, boolean>>({});
     const [isHistoryVisible, setIsHistoryVisible] = useState(false);
+    const [isDragging, setIsDragging] = useState(false);
     const isPlanned = route.status === 'planned';
-    const nextIndex = isDue ? stops.findIndex(isStopPending) : -1;
+    // A planned route starts collapsed, so that its whole order is visible and a drag is short.
+    const nextIndex = isPlanned ? -1 : stops.findIndex(isStopPending);
     // Only the latest finished stop stays above the next one, which is therefore on screen all day.
     const hiddenCount = !isHistoryVisible && nextIndex - 1 >= MIN_HIDDEN_STOP_COUNT ? nextIndex - 1 : 0;
     const hiddenQueuedCount = stops.slice(0, hiddenCount).filter(stop => stop.queuedEntryId).length;
+    const finishedCount = stops.filter(stop => !isStopPending(stop)).length;
+    const listRef = useScrollToNextStop(`${route.status}:${finishedCount}`, nextIndex - hiddenCount);
 
     const setStopExpanded = useCallback((stop: DriverStop, isExpanded: boolean) => {
         setExpansionsByKey(expansions => ({...expansions, [getExpansionKey(stop)]: isExpanded}));
@@ -75,17 +79,24 @@ export function StopList({route, isDue, renderHeader, footer}: StopListProps) {
 
     return (
         <DraggableFlatList
+            ref={listRef}
             data={stops.slice(hiddenCount)}
             keyExtractor={stop => stop.id}
             renderItem={renderStop}
-            onDragEnd={({from, to}) => moveStopToIndex(from, to)}
-            activationDistance={DRAG_ACTIVATION_DISTANCE}
+            onDragBegin={() => setIsDragging(true)}
+            onDragEnd={({from, to}) => {
+                setIsDragging(false);
+                moveStopToIndex(from, to);
+            }}
+            onScrollToIndexFailed={() => listRef.current?.scrollToOffset({offset: 0})}
+            activationDistance={PAN_ACTIVATION_DISTANCES[isDragging ? 'dragging' : 'idle']}
             animationConfig={DROP_ANIMATION_CONFIG}
             containerStyle={screenStyles.fill}
             contentContainerStyle={[screenStyles.content, styles.content]}
             ListHeaderComponent={
                 <Stack style={styles.item}>
                     {renderHeader(stops)}
+                    {isPlanned && <IconText text="Drag to reorder, or tap a stop to see more." />}
                     {hiddenCount > 0 && (
                         <Button
                             label={`Show ${hiddenCount} earlier stops${hiddenQueuedCount > 0 ? ` (${hiddenQueuedCount} queued)` : ''}`}

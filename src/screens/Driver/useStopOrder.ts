@@ -8,7 +8,7 @@ import {useIsOffline} from '../../hooks/useIsOffline';
 import {useOperation} from '../../hooks/useOperation';
 import {durationsMs} from '../../styles/tokens';
 
-export const OFFLINE_REORDER_MESSAGE = 'Changing the order needs a connection. You can still open any stop and do it.';
+const OFFLINE_REORDER_MESSAGE = 'Changing the order needs a connection. You can still open any stop and do it.';
 
 /** How long a saved order stays on screen for the listener to deliver it. */
 const LISTENER_DELAY_MS = 3 * SECOND_MS;
