@@ -4,17 +4,6 @@ import type {Report} from '../../entities/Report';
 import type {Route} from '../../entities/Route';
 import {defineListQuery} from '../LiveQuery';
 
-/** The driver's upcoming, current and unfinished earlier routes. */
-export function buildUnfinishedRoutesQuery(orgId: string, driverId: string) {
-    return defineListQuery<Route>(
-        'routes',
-        `unfinished:${orgId}:${driverId}`,
-        where('orgId', '==', orgId),
-        where('driverId', '==', driverId),
-        where('status', 'in', ['planned', 'active']),
-    );
-}
-
 /** Every driver's route on one date, for staff. */
 export function buildRoutesByDateQuery(orgId: string, date: IsoDate) {
     return defineListQuery<Route>(
