@@ -21,7 +21,7 @@ test('check 4: the feed of a 15 km radius lists a donation at 12 km and not one 
 
     const page = await openApp(admin);
 
-    await expect(page.getByRole('button', {name: /^Near loaves, .* 12 km/})).toBeVisible();
+    await expect(page.getByRole('button', {name: /^Near loaves, .* 12\skm/})).toBeVisible();
     await expect(page.getByRole('button', {name: 'Far loaves'})).toHaveCount(0);
 });
 

@@ -1,5 +1,6 @@
 import type {Donation} from '../entities/Donation';
 import type {EpochMs, IsoDate} from '../entities/fields';
+import type {Member} from '../entities/Organization';
 import {getDefaultRouteDate, listRouteDates} from './routeDates';
 
 /** The `date` input of `assignDriver`. Null puts each donation on its own default route date. */
@@ -25,4 +26,8 @@ export function groupByRouteDate(donations: readonly Donation[], date: Assignmen
         date: routeDate,
         donations: donations.filter(donation => getRouteDate(donation) === routeDate),
     }));
+}
+
+export function hasDayOff(driver: Pick<Member, 'daysOff'>, dates: IsoDate[]): boolean {
+    return dates.some(date => driver.daysOff.includes(date));
 }

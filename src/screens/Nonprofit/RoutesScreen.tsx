@@ -17,7 +17,8 @@ import {useDrivers} from './useDrivers';
 import {useOrgId} from './useOrgId';
 
 export function RoutesScreen() {
-    const today = toIsoDate(useNow(), useOrganization().item?.timeZone ?? DEVICE_TIME_ZONE);
+    const now = useNow();
+    const today = toIsoDate(now, useOrganization().item?.timeZone ?? DEVICE_TIME_ZONE);
     const [dayOffset, setDayOffset] = useState(0);
     const date = addDays(today, dayOffset);
     const {status, items: routes} = useLiveQuery(buildRoutesByDateQuery(useOrgId(), date));
@@ -36,7 +37,7 @@ export function RoutesScreen() {
             <FlatList
                 data={drivers && rows}
                 keyExtractor={({route}) => route.id}
-                renderItem={({item}) => <RouteCard {...item} />}
+                renderItem={({item}) => <RouteCard {...item} now={now} />}
                 contentContainerStyle={screenStyles.content}
                 ListHeaderComponent={
                     <DateStepper date={date} today={today} onStep={dayCount => setDayOffset(dayOffset + dayCount)} />

@@ -1,14 +1,18 @@
 import {Button} from '../../../components/Button';
+import {IconText} from '../../../components/IconText';
 import {Notice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {useAnnouncement} from '../../../components/useAnnouncement';
+import {useIsNarrowLayout} from '../../../components/useIsNarrowLayout';
+import {hasDayOff} from '../../../domain/assignmentDates';
 import {toIsoDate} from '../../../domain/routeDates';
 import {useNavigation} from '../../../navigation/useNavigation';
 import {ConnectionBanner} from '../../shared/ConnectionBanner';
 import {useOperationWithToast} from '../../shared/useOperationWithToast';
+import {AssignLaterButton} from './AssignLaterButton';
 import {AssignmentSummary} from './AssignmentSummary';
 import {describeAssignmentNotice} from './describeAssignmentNotice';
-import {DriverField, hasDayOff} from './DriverField';
+import {DriverField} from './DriverField';
 import {RouteDateField} from './RouteDateField';
 import {useAssignment, type AssignmentInput} from './useAssignment';
 
@@ -24,6 +28,8 @@ export function AssignmentForm({unavailableCount, onAssigned, ...input}: Assignm
     const {driver, date, routeDates, routes, isUnchanged} = assignment;
     const {run, isPending} = useOperationWithToast('assignDriver');
     const {close} = useNavigation();
+    // At a large font scale the whole notice would make the footer fill the screen.
+    const isNoticeInContent = useIsNarrowLayout();
     const today = toIsoDate(now, organization.timeZone);
     const notice =
         driver && !isUnchanged ? describeAssignmentNotice(assignment.conflicts, hasDayOff(driver, routeDates)) : null;
@@ -52,16 +58,19 @@ export function AssignmentForm({unavailableCount, onAssigned, ...input}: Assignm
 
     const footer = (
         <>
-            {notice && <Notice {...notice} />}
+            {notice &&
+                (isNoticeInContent ? (
+                    <IconText icon="alert-outline" text={notice.title} variant="captionStrong" tone="error" />
+                ) : (
+                    <Notice {...notice} />
+                ))}
             <Button
                 label={getSubmitLabel()}
                 isLoading={isPending}
                 isDisabled={!isPending && (!driver || isUnchanged || isAwaitingRoutes || notice?.tone === 'error')}
                 onPress={() => void assignDriver()}
             />
-            {hasUnassignedDonation && !notice && (
-                <Button label="Assign later" variant="text" isCompact onPress={close} />
-            )}
+            {hasUnassignedDonation && !notice && <AssignLaterButton />}
         </>
     );
 
@@ -81,6 +90,7 @@ export function AssignmentForm({unavailableCount, onAssigned, ...input}: Assignm
                 value={driver?.id}
                 onChange={assignment.chooseDriver}
             />
+            {notice && isNoticeInContent && <Notice {...notice} />}
         </Screen>
     );
 }

@@ -3,6 +3,7 @@ import {Field} from '../../../components/Field';
 import {RadioCardGroup, type RadioCardOption} from '../../../components/RadioCardGroup';
 import {Row} from '../../../components/Row';
 import {Tag} from '../../../components/Tag';
+import {hasDayOff} from '../../../domain/assignmentDates';
 import {formatCount} from '../../../domain/formatQuantity';
 import {formatDate} from '../../../domain/formatTime';
 import type {IsoDate} from '../../../entities/fields';
@@ -18,10 +19,6 @@ interface DriverFieldProps {
     currentDriverId: string | undefined;
     value: string | undefined;
     onChange: (driverId: string) => void;
-}
-
-export function hasDayOff(driver: Member, dates: IsoDate[]): boolean {
-    return dates.some(date => driver.daysOff.includes(date));
 }
 
 function describeStopCount(route: Route | undefined): string {

@@ -1,11 +1,11 @@
-import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useNavigation} from '../../../navigation/useNavigation';
+import {AssignLaterButton} from './AssignLaterButton';
 
 export function NoDriversState() {
     const isAdmin = useCurrentUser().role === 'npo_admin';
-    const {open, close} = useNavigation();
+    const {open} = useNavigation();
     const nextStep = isAdmin ? 'Invite a driver' : 'Ask your admin to invite a driver';
 
     return (
@@ -16,7 +16,7 @@ export function NoDriversState() {
             action={
                 isAdmin ? {label: 'Invite a driver', icon: 'plus', onPress: () => open('Team/Members')} : undefined
             }>
-            <Button label="Assign later" variant={isAdmin ? 'text' : 'primary'} onPress={close} />
+            <AssignLaterButton variant={isAdmin ? 'text' : 'primary'} />
         </EmptyState>
     );
 }

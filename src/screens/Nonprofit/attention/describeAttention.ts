@@ -1,9 +1,9 @@
 import type {IconName} from '../../../components/Icon';
 import {describeIssue, ISSUE_TITLES} from '../../../domain/describeIssue';
-import {formatTemperature, formatWeight} from '../../../domain/formatQuantity';
+import {formatQuantity, formatTemperature, formatWeight} from '../../../domain/formatQuantity';
 import {DEVICE_TIME_ZONE, formatDayAndTime, formatDuration, formatWindow} from '../../../domain/formatTime';
 import type {AttentionReason} from '../../../domain/listAttentionItems';
-import type {Donation} from '../../../entities/Donation';
+import type {Donation, QuantityUnit} from '../../../entities/Donation';
 import type {EpochMs} from '../../../entities/fields';
 import type {ConflictReport, Report} from '../../../entities/Report';
 import type {UnitSystem} from '../../../entities/User';
@@ -50,12 +50,20 @@ export function describeAttentionReason(reason: AttentionReason, donation: Donat
     }
 }
 
-function describeConflict(report: ConflictReport, unitSystem: UnitSystem, now: EpochMs): string {
+interface ReportContext {
+    /** The donation's unit, unknown when the staff can no longer read the donation. */
+    unit: QuantityUnit | undefined;
+    unitSystem: UnitSystem;
+    now: EpochMs;
+}
+
+function describeConflict(report: ConflictReport, {unit, unitSystem, now}: ReportContext): string {
     const {driverName, stopKind, stopStatus, doneAt, note, measurement} = report;
-    const {weightKg = null, temperatureC = null} = measurement ?? {};
+    const {quantity = null, weightKg = null, temperatureC = null} = measurement ?? {};
     const action = stopStatus === 'done' ? `marked the ${stopKind} done` : `reported an issue at the ${stopKind}`;
     const record = joinParts([
         formatDayAndTime(doneAt, DEVICE_TIME_ZONE, now),
+        quantity !== null && unit && formatQuantity(quantity, unit, unitSystem),
         weightKg !== null && formatWeight(weightKg, unitSystem),
         temperatureC !== null && formatTemperature(temperatureC, unitSystem),
         note && `“${note}”`,
@@ -63,11 +71,11 @@ function describeConflict(report: ConflictReport, unitSystem: UnitSystem, now: E
     return `${driverName ?? 'A former driver'} ${action}, but it was no longer on their route.\n${record}`;
 }
 
-export function describeReport(report: Report, unitSystem: UnitSystem, now: EpochMs): AttentionText {
+export function describeReport(report: Report, context: ReportContext): AttentionText {
     if (report.type === 'offline_conflict') {
-        return {icon: 'sync-alert', heading: 'Offline conflict', detail: describeConflict(report, unitSystem, now)};
+        return {icon: 'sync-alert', heading: 'Offline conflict', detail: describeConflict(report, context)};
     }
-    const reading = formatTemperature(report.temperatureC, unitSystem);
-    const limit = formatTemperature(report.limitC, unitSystem);
+    const reading = formatTemperature(report.temperatureC, context.unitSystem);
+    const limit = formatTemperature(report.limitC, context.unitSystem);
     return {icon: 'thermometer-alert', heading: 'Too warm', detail: `Measured ${reading}. Your limit is ${limit}.`};
 }

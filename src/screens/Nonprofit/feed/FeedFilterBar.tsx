@@ -1,9 +1,10 @@
+import {ScrollView, StyleSheet} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {FilterChip} from '../../../components/FilterChip';
 import {createOptions} from '../../../components/Option';
-import {Row} from '../../../components/Row';
 import {EMPTY_FEED_FILTERS, type FeedFilters} from '../../../domain/feed';
 import {CATEGORY_LABELS, STORAGE_LABELS} from '../../../domain/labels';
+import {spacing} from '../../../styles/tokens';
 
 const CATEGORY_OPTIONS = createOptions(CATEGORY_LABELS);
 const STORAGE_OPTIONS = createOptions(STORAGE_LABELS);
@@ -17,7 +18,11 @@ export function FeedFilterBar({filters, onChange}: FeedFilterBarProps) {
     const isUnfiltered = filters.categories.length === 0 && filters.storageTypes.length === 0;
 
     return (
-        <Row gap="sm" shouldWrap>
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.bar}
+            contentContainerStyle={styles.chips}>
             <Chip label="All" isSelected={isUnfiltered} onPress={() => onChange(EMPTY_FEED_FILTERS)} />
             <FilterChip
                 label="Category"
@@ -31,6 +36,11 @@ export function FeedFilterBar({filters, onChange}: FeedFilterBarProps) {
                 values={filters.storageTypes}
                 onChange={storageTypes => onChange({...filters, storageTypes})}
             />
-        </Row>
+        </ScrollView>
     );
 }
+
+const styles = StyleSheet.create({
+    bar: {flexGrow: 0, marginHorizontal: -spacing.gutter},
+    chips: {gap: spacing.sm, paddingHorizontal: spacing.gutter},
+});

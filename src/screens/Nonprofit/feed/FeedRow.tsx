@@ -12,6 +12,8 @@ import {useNavigation} from '../../../navigation/useNavigation';
 import {useClaimDonation} from '../useClaimDonation';
 import {describeTimeLeft} from './describeTimeLeft';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface FeedRowProps {
     donation: Donation;
     distanceKm: number;
@@ -29,7 +31,7 @@ export const FeedRow = memo(function FeedRow({donation, distanceKm, now, isHighl
     const summary = [
         formatQuantity(quantity, unit, unitSystem),
         STORAGE_LABELS[storage],
-        formatDistance(distanceKm, unitSystem),
+        formatDistance(distanceKm, unitSystem).replace(' ', NO_BREAK_SPACE),
     ].join(' · ');
 
     return (

@@ -7,6 +7,7 @@ import {Row} from '../../../components/Row';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
 import {formatCount} from '../../../domain/formatQuantity';
+import type {EpochMs} from '../../../entities/fields';
 import type {Member} from '../../../entities/Organization';
 import type {Route, RouteStatus} from '../../../entities/Route';
 import {useNavigation} from '../../../navigation/useNavigation';
@@ -27,9 +28,10 @@ interface RouteCardProps {
     route: Route;
     /** Undefined when the driver has left the team. */
     driver: Member | undefined;
+    now: EpochMs;
 }
 
-export const RouteCard = memo(function RouteCard({route, driver}: RouteCardProps) {
+export const RouteCard = memo(function RouteCard({route, driver, now}: RouteCardProps) {
     const {open} = useNavigation();
     const {callPhone} = useExternalLinks();
     const [isExpanded, setIsExpanded] = useState(false);
@@ -68,7 +70,7 @@ export const RouteCard = memo(function RouteCard({route, driver}: RouteCardProps
             <RouteProgress stops={route.stops} />
             <View style={styles.stops}>
                 {listedStops.map(stop => (
-                    <RouteStopRow key={stop.id} stop={stop} />
+                    <RouteStopRow key={stop.id} stop={stop} now={now} />
                 ))}
             </View>
             <CardActions
