@@ -1,5 +1,6 @@
 import type {Food} from './Donation';
 import type {EpochMs, IsoDate} from './fields';
+import type {Organization} from './Organization';
 
 /** The donor and the organization of a delivery, as they were named at that time. */
 export interface DeliveryParties {
@@ -46,4 +47,8 @@ export interface ReceiptIssuer {
     /** Empty when the organization has entered none. */
     taxId: string;
     isStatementConfirmed: boolean;
+}
+
+export function toReceiptIssuer({name, address, taxId, receiptStatementConfirmedAt}: Organization): ReceiptIssuer {
+    return {name, address: address.text, taxId, isStatementConfirmed: receiptStatementConfirmedAt !== null};
 }

@@ -5,6 +5,7 @@ import {createAccountService} from './createAccountService';
 import {createDataServices} from './createDataServices';
 import {createDriverServices} from './createDriverServices';
 import {createFirebaseClient} from './createFirebaseClient';
+import {createRecordService} from './createRecordService';
 import {createNotificationService} from './notifications/createNotificationService';
 import {subscribeToDeviceEvents} from './subscribeToDeviceEvents';
 
@@ -15,10 +16,11 @@ export function createServices(adapters: Adapters, config: AppConfig) {
     const driverServices = createDriverServices(dataServices, createAsyncStorage('stopQueue'), adapters);
     const account = createAccountService(dataServices, () => adapters.pushToken.getToken());
     const notifications = createNotificationService(firebase.firestore);
+    const records = createRecordService(firebase.firestore);
 
     subscribeToDeviceEvents(dataServices, driverServices);
 
-    return {...dataServices, stopQueue: driverServices.stopQueue, account, notifications, adapters};
+    return {...dataServices, stopQueue: driverServices.stopQueue, account, notifications, records, adapters};
 }
 
 export type Services = ReturnType<typeof createServices>;

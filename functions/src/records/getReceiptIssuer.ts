@@ -1,28 +1,14 @@
-import {STAFF_ROLES} from '../../../src/entities/User';
-import {createForbiddenError, defineOperation, type OperationContext} from '../core/defineOperation';
-
-async function canReadIssuer({collections, documents, user}: OperationContext, orgId: string): Promise<boolean> {
-    if (user.role !== 'donor') {
-        return user.orgId === orgId;
-    }
-    const query = collections.deliveries.where('donorId', '==', user.id).where('orgId', '==', orgId);
-    return (await documents.count(query.limit(1))) > 0;
-}
+import {toReceiptIssuer} from '../../../src/entities/Delivery';
+import {createForbiddenError, defineOperation} from '../core/defineOperation';
 
 /** Returns the current details, so that a tax id or a confirmation added later also appears on earlier receipts. */
 export const getReceiptIssuer = defineOperation<'getReceiptIssuer'>({
-    roles: ['donor', ...STAFF_ROLES],
-    async run(context, {orgId}) {
-        const {collections, documents, user} = context;
-        if (!(await canReadIssuer(context, orgId))) {
-            throw createForbiddenError(`User has no receipt from the organization: userId=${user.id} orgId=${orgId}`);
+    roles: ['donor'],
+    async run({collections, documents, user}, {orgId}) {
+        const deliveries = collections.deliveries.where('donorId', '==', user.id).where('orgId', '==', orgId);
+        if ((await documents.count(deliveries.limit(1))) === 0) {
+            throw createForbiddenError(`Donor has no delivery to the organization: userId=${user.id} orgId=${orgId}`);
         }
-        const organization = await documents.getExisting(collections.organizations.doc(orgId));
-        return {
-            name: organization.name,
-            address: organization.address.text,
-            taxId: organization.taxId,
-            isStatementConfirmed: organization.receiptStatementConfirmedAt !== null,
-        };
+        return toReceiptIssuer(await documents.getExisting(collections.organizations.doc(orgId)));
     },
 });

@@ -1,6 +1,6 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {countDelivery} from '../../../src/domain/records/impactCounters';
-import {getYear, toIsoMonth} from '../../../src/domain/records/months';
+import {getYear, toIsoMonth} from '../../../src/domain/records/recordDates';
 import type {Delivery} from '../../../src/entities/Delivery';
 import {COUNTER_NAMES} from '../../../src/entities/ImpactTotals';
 import type {TransactionContext} from '../core/runTransaction';

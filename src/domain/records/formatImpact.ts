@@ -33,3 +33,13 @@ export function formatAmounts(impact: Impact, unitSystem: UnitSystem, formatWeig
     }
     return impact.weightKg > 0 ? `${weight}, plus ${unweighed} not weighed` : `${unweighed}, not weighed`;
 }
+
+/** Rounds down, so that "100%" means every pickup. `impact` has at least one delivery. */
+export function formatOnTimeShare({onTimeCount, deliveryCount}: Impact): string {
+    return `${Math.floor((100 * onTimeCount) / deliveryCount)}%`;
+}
+
+/** "3 deliveries · 10 kg, plus 3 boxes not weighed" */
+export function formatImpact(impact: Impact, unitSystem: UnitSystem): string {
+    return `${formatDeliveryCount(impact.deliveryCount)} · ${formatAmounts(impact, unitSystem, formatRoundedWeight)}`;
+}

@@ -2,7 +2,7 @@ import {FOOD_CATEGORIES, type FoodCategory} from '../../entities/Donation';
 import type {IsoMonth} from '../../entities/fields';
 import type {ImpactTotals} from '../../entities/ImpactTotals';
 import {sumCounters, type Impact} from './impactCounters';
-import {addMonths, getYear} from './months';
+import {addMonths, getYear} from './recordDates';
 
 export const IMPACT_MONTH_COUNT = 12;
 

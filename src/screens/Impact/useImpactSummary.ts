@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {addMonths, toIsoMonth} from '../../domain/records/months';
+import {addMonths, toIsoMonth} from '../../domain/records/recordDates';
 import {IMPACT_MONTH_COUNT, summarizeImpact, type ImpactPeriod} from '../../domain/records/summarizeImpact';
 import {isStaffRole} from '../../entities/User';
 import {useCurrentUser} from '../../hooks/useCurrentUser';

@@ -1,0 +1,42 @@
+import {SectionHeader} from '../../../components/SectionHeader';
+import {Text} from '../../../components/Text';
+import {formatNumber, formatWeight} from '../../../domain/formatQuantity';
+import {describeHeadline} from '../../../domain/records/describeHeadline';
+import {POUNDS_PER_MEAL} from '../../../domain/records/impactCounters';
+import type {ImpactPeriod, ImpactSummary} from '../../../domain/records/summarizeImpact';
+import {toKilograms} from '../../../domain/units';
+import {isStaffRole} from '../../../entities/User';
+import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {BrandCard} from '../BrandCard';
+import {CategoryBreakdown} from './CategoryBreakdown';
+import {MonthlyCard} from './MonthlyCard';
+import {StatTiles} from './StatTiles';
+
+export function ImpactFigures({summary, period}: {summary: ImpactSummary; period: ImpactPeriod}) {
+    const {role, preferences} = useCurrentUser();
+    const {unitSystem} = preferences;
+    const {total, months, categories} = summary;
+    const metricMeal = ` (${formatWeight(toKilograms(POUNDS_PER_MEAL, 'imperial'), 'metric')})`;
+    const notes = [
+        `A meal is ${formatNumber(POUNDS_PER_MEAL)} lb${unitSystem === 'metric' ? metricMeal : ''} of food, the factor Feeding America uses.`,
+        'Only delivered food counts, and food that wasn’t weighed is never turned into meals.',
+        isStaffRole(role) && 'On time means picked up by the end of the pickup window.',
+    ];
+
+    return (
+        <>
+            <BrandCard {...describeHeadline(total, period, role, unitSystem)} />
+            {total.deliveryCount > 0 && <StatTiles impact={total} />}
+            <MonthlyCard months={months} />
+            <Text variant="caption" tone="secondary">
+                {notes.filter(Boolean).join(' ')}
+            </Text>
+            {categories.length > 0 && (
+                <>
+                    <SectionHeader title="By category" />
+                    <CategoryBreakdown categories={categories} totalWeightKg={total.weightKg} />
+                </>
+            )}
+        </>
+    );
+}
