@@ -18,7 +18,7 @@ import {toZonedTime} from '../../../domain/toZonedTime';
 import {WINDOW_PRESET_LABELS} from '../../../domain/windowPresets';
 import type {DonationTimes} from '../../../entities/Donation';
 import {useNow} from '../../../hooks/useNow';
-import {TimeRow} from './TimeRow';
+import {TimeRow} from '../../shared/TimeRow';
 
 const PRESET_OPTIONS = createOptions(WINDOW_PRESET_LABELS);
 const TIME_FIELDS = ['windowStart', 'windowEnd', 'bestBefore'] as const;

@@ -10,7 +10,7 @@ import {formatWindow} from '../../../domain/formatTime';
 import {isPostable, listOccurrences} from '../../../domain/seriesSchedule';
 import {MINUTES_PER_DAY} from '../../../entities/DonationSeries';
 import {useNow} from '../../../hooks/useNow';
-import {TimeRow} from '../form/TimeRow';
+import {TimeRow} from '../../shared/TimeRow';
 
 const WEEKDAY_OPTIONS = ISO_WEEKDAYS.map(weekday => ({value: String(weekday), label: formatWeekday(weekday, 'short')}));
 

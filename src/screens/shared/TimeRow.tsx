@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
-import type {DateTimePickerProps} from '../../../adapters/DateTimePickerAdapter';
-import {ListRow} from '../../../components/ListRow';
-import {useAdapters} from '../../../hooks/useAdapters';
+import type {DateTimePickerProps} from '../../adapters/DateTimePickerAdapter';
+import {ListRow} from '../../components/ListRow';
+import {useAdapters} from '../../hooks/useAdapters';
 
 interface TimeRowProps extends Omit<DateTimePickerProps, 'onDismiss'> {
     valueText: string;
