@@ -30,22 +30,27 @@ service cloud.firestore {
     }
 
     function isStaffOf(orgId) {
-      return isMemberOf(orgId) && isStaff();
+      return isStaff() && isMemberOf(orgId);
     }
 
-    function isStaffOrDriverOf(orgId, driverId) {
-      return isMemberOf(orgId) && (isStaff() || isUser(driverId));
+    // A removed driver's id stays on routes, proofs and food on board, so the id alone grants nothing.
+    function isUserInOrganization(userId, orgId) {
+      return isUser(userId) && isMemberOf(orgId);
     }
 
+    // A query passes only if its filters alone satisfy one alternative, so each alternative names just its own fields.
     function canReadDonation(donation) {
       return isOwner(donation.donorId)
-        || isStaffOrDriverOf(donation.orgId, donation.driverId)
+        || isStaffOf(donation.orgId)
+        || isUserInOrganization(donation.driverId, donation.orgId)
         || (donation.status == 'open' && isStaff());
     }
 
     function canReadPhoto(photo) {
       return photo.kind == 'proof'
-        ? getProfile().id in photo.donorIds || isStaffOrDriverOf(photo.orgId, photo.ownerId)
+        ? getProfile().id in photo.donorIds
+          || isStaffOf(photo.orgId)
+          || isUserInOrganization(photo.ownerId, photo.orgId)
         : isOwner(photo.ownerId) || canReadDonation(getDonation(photo.donationId));
     }
 
@@ -76,7 +81,7 @@ service cloud.firestore {
       allow get: if isMemberOf(orgId);
 
       match /members/{memberId} {
-        allow read: if isStaffOrDriverOf(orgId, memberId);
+        allow read: if isStaffOf(orgId) || isUser(memberId);
       }
     }
 
@@ -89,7 +94,9 @@ service cloud.firestore {
     }
 
     match /donationContacts/{donationId} {
-      allow get: if isOwner(resource.data.donorId) || isStaffOrDriverOf(resource.data.orgId, resource.data.driverId);
+      allow get: if isOwner(resource.data.donorId)
+        || isStaffOf(resource.data.orgId)
+        || isUserInOrganization(resource.data.driverId, resource.data.orgId);
     }
 
     match /donationSeries/{seriesId} {
@@ -99,11 +106,12 @@ service cloud.firestore {
     match /statusEvents/{eventId} {
       allow read: if isOwner(resource.data.donorId)
         || isStaffOf(resource.data.orgId)
-        || (isMemberOf(resource.data.orgId) && isUser(getDonation(resource.data.donationId).driverId));
+        || isUserInOrganization(getDonation(resource.data.donationId).driverId, resource.data.orgId);
     }
 
     match /routes/{routeId} {
-      allow read: if isStaffOrDriverOf(resource.data.orgId, resource.data.driverId);
+      allow read: if isStaffOf(resource.data.orgId)
+        || isUserInOrganization(resource.data.driverId, resource.data.orgId);
     }
 
     match /photos/{photoId} {
@@ -120,7 +128,8 @@ service cloud.firestore {
 
     match /notifications/{notificationId} {
       allow read: if isOwner(resource.data.userId);
-      allow update: if isOwner(resource.data.userId) && changesOnly(['readAt']) && request.resource.data.readAt is int;
+      // Not isOwner: "Mark all read" writes 100 documents in one batch, which is limited to 20 uncached get() calls.
+      allow update: if isUser(resource.data.userId) && changesOnly(['readAt']) && request.resource.data.readAt is int;
     }
 
     match /deliveries/{donationId} {
