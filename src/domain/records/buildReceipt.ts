@@ -66,9 +66,14 @@ function buildParties(delivery: Delivery, {name, address, taxId}: ReceiptIssuer)
     ];
 }
 
+/** Drops the last word of a truncated name, since it may be incomplete. */
+function truncateName(name: string): string {
+    const truncated = [...name].slice(0, MAX_FILE_NAME_PART_LENGTH).join('');
+    return truncated === name ? name : truncated.replace(/\s+\S*$/, '');
+}
+
 function buildFileName(prefix: string, parties: ReceiptParty[]): string {
-    const names = parties.map(({name}) => [...name].slice(0, MAX_FILE_NAME_PART_LENGTH).join('').trim());
-    return `${[prefix, ...names].join(' ')}.pdf`;
+    return `${[prefix, ...parties.map(({name}) => truncateName(name))].join(' ')}.pdf`;
 }
 
 /** `deliveries` are those of one donor to one organization, oldest first. The latest supplies the donor's details. */
@@ -92,7 +97,7 @@ export function buildReceipt(deliveries: Delivery[], issuer: ReceiptIssuer, opti
                   fileName: buildFileName(`Donations ${year}`, parties),
                   title: `Donations in ${year}`,
                   subtitle: `Yearly summary · ${formatDeliveryCount(deliveries.length)}`,
-                  footnote: issued,
+                  footnote: `${issued} · Summary ${latest.donorReference}-${year}`,
               };
 
     return {

@@ -1,6 +1,6 @@
 import type {Role, UnitSystem} from '../../entities/User';
 import {formatCount} from '../formatQuantity';
-import {formatAmounts, formatDeliveryCount, formatRoundedWeight, formatUnweighed} from './formatImpact';
+import {formatAmounts, formatDeliveryCount, formatRoundedWeight} from './formatImpact';
 import type {Impact} from './impactCounters';
 import type {ImpactPeriod} from './summarizeImpact';
 
@@ -28,10 +28,8 @@ export function describeHeadline(impact: Impact, period: ImpactPeriod, role: Rol
         const amounts = formatAmounts(impact, unitSystem, formatRoundedWeight);
         return {headline: formatDeliveryCount(deliveryCount), caption: `${PERIOD_PHRASES[period]}: ${amounts}`};
     }
-    const unweighed = formatUnweighed(impact);
-    const weighedCaption = `from ${formatRoundedWeight(weightKg, unitSystem)} ${context}`;
     return {
         headline: formatCount(mealCount, 'meal'),
-        caption: unweighed === '' ? weighedCaption : `${weighedCaption}, plus ${unweighed} not weighed`,
+        caption: `from ${formatRoundedWeight(weightKg, unitSystem)} ${context}`,
     };
 }

@@ -30,11 +30,12 @@ export function getYearRange(year: number): DateRange {
 
 export function listRangePresets(today: IsoDate): {label: string; range: DateRange}[] {
     const month = toIsoMonth(today);
+    const year = getYear(today);
     return [
         {label: 'This month', range: getMonthRange(month)},
         {label: 'Last month', range: getMonthRange(addMonths(month, -1))},
-        {label: 'This year', range: getYearRange(getYear(today))},
-        {label: 'Last year', range: getYearRange(getYear(today) - 1)},
+        {label: String(year), range: getYearRange(year)},
+        {label: String(year - 1), range: getYearRange(year - 1)},
     ];
 }
 

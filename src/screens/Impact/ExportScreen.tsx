@@ -22,7 +22,7 @@ function listKindOptions(partnerNoun: string) {
             value: 'monthly-weight',
             label: 'Monthly weight',
             description: `Pounds and kilograms per ${partnerNoun} per month`,
-            icon: 'scale',
+            icon: 'weight',
         },
     ] as const;
 }

@@ -1,6 +1,7 @@
 import {ChipGroup} from '../../../components/ChipGroup';
 import {Field} from '../../../components/Field';
 import {RowGroup} from '../../../components/RowGroup';
+import {Stack} from '../../../components/Stack';
 import {formatRecordDate, listRangePresets, type DateRange} from '../../../domain/records/recordDates';
 import {toIsoDate} from '../../../domain/routeDates';
 import {toZonedTime} from '../../../domain/toZonedTime';
@@ -39,16 +40,22 @@ export function RangeFields({range, today, error, onChange}: RangeFieldsProps) {
 
     return (
         <Field label="Which days?" error={error}>
-            <ChipGroup
-                accessibilityLabel="Period"
-                options={presets.map(({label}) => ({value: label, label}))}
-                value={selected?.label}
-                onChange={label => onChange(presets.find(preset => preset.label === label)?.range ?? range)}
-            />
-            <RowGroup>
-                <DateRow title="From" date={range.firstDate} onChange={firstDate => onChange({...range, firstDate})} />
-                <DateRow title="To" date={range.lastDate} onChange={lastDate => onChange({...range, lastDate})} />
-            </RowGroup>
+            <Stack>
+                <ChipGroup
+                    accessibilityLabel="Period"
+                    options={presets.map(({label}) => ({value: label, label}))}
+                    value={selected?.label}
+                    onChange={label => onChange(presets.find(preset => preset.label === label)?.range ?? range)}
+                />
+                <RowGroup>
+                    <DateRow
+                        title="From"
+                        date={range.firstDate}
+                        onChange={firstDate => onChange({...range, firstDate})}
+                    />
+                    <DateRow title="To" date={range.lastDate} onChange={lastDate => onChange({...range, lastDate})} />
+                </RowGroup>
+            </Stack>
         </Field>
     );
 }

@@ -35,13 +35,15 @@ const FoodRow = memo(function FoodRow({date, title, detail, weight}: ReceiptRow)
     return (
         <View style={usePaperStyle()}>
             <Divider />
-            <Row accessible style={styles.amountRow}>
-                <View style={screenStyles.fill}>
-                    <Text variant="bodyStrong">{title}</Text>
-                    <Text variant="caption" tone="secondary">{`${date} · ${detail}`}</Text>
-                </View>
-                <Text style={styles.weight}>{weight}</Text>
-            </Row>
+            <View accessible style={styles.entry}>
+                <Row style={styles.amountLine}>
+                    <Text variant="bodyStrong" style={screenStyles.fill}>
+                        {title}
+                    </Text>
+                    <Text style={styles.weight}>{weight}</Text>
+                </Row>
+                <Text variant="caption" tone="secondary">{`${date} · ${detail}`}</Text>
+            </View>
         </View>
     );
 });
@@ -75,7 +77,7 @@ export function ReceiptPreview({receipt}: {receipt: Receipt}) {
         <Stack gap="sm" style={[paperStyle, styles.bottom]}>
             <View>
                 <Divider />
-                <Row accessible style={styles.amountRow}>
+                <Row accessible style={[styles.entry, styles.amountLine]}>
                     <Text variant="cardTitle">Total</Text>
                     <Text variant="cardTitle" style={styles.total}>
                         {total}
@@ -117,7 +119,8 @@ const styles = StyleSheet.create({
         borderBottomLeftRadius: radius.card,
         borderBottomRightRadius: radius.card,
     },
-    amountRow: {alignItems: 'flex-start', paddingVertical: spacing.md},
+    entry: {paddingVertical: spacing.md},
+    amountLine: {alignItems: 'flex-start'},
     weight: {maxWidth: '45%', textAlign: 'right'},
     total: {flex: 1, textAlign: 'right'},
 });

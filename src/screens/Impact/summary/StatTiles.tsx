@@ -34,7 +34,7 @@ export function StatTiles({impact}: {impact: Impact}) {
         <Row shouldWrap gap="sm" style={styles.tiles}>
             {weightKg > 0 && (
                 <StatTile
-                    icon="scale"
+                    icon="weight"
                     value={formatRoundedWeight(weightKg, preferences.unitSystem)}
                     label="Delivered"
                 />
