@@ -9,6 +9,9 @@ import {useCloseGuard} from '../../src/navigation/useCloseGuard';
 import {useIsScreenVisible} from '../../src/navigation/useIsScreenVisible';
 import {useNavigation} from '../../src/navigation/useNavigation';
 
+// The screen registry imports every screen, and this module needs Expo's native runtime at import.
+jest.mock('expo-image-manipulator', () => ({}));
+
 const navigationByScreen = {};
 let emitAppLaunched;
 
@@ -282,5 +285,25 @@ describe('tab badge', () => {
         await run(() => navigation.setTabBadge('Alerts', 0));
 
         expect(getVisibleScreen().queryByText(/^\d+$/)).toBeNull();
+    });
+});
+
+describe('selecting a tab from outside a screen', () => {
+    test('closes a pushed screen', async () => {
+        const navigation = await launchApp({role: 'driver'});
+        await run(() => navigation.open('Driver/DaysOff'));
+
+        await run(() => navigation.selectTab('Route'));
+
+        expect(getVisibleScreenName()).toBe('Driver/Route');
+    });
+
+    test('leaves an open modal in place', async () => {
+        const navigation = await launchApp({role: 'donor'});
+        await run(() => navigation.open('Donor/DonationForm'));
+
+        await run(() => navigation.selectTab('Alerts'));
+
+        expect(getVisibleScreenName()).toBe('Donor/DonationForm');
     });
 });
