@@ -1,6 +1,7 @@
-import {test as base, expect, type BrowserContext, type BrowserContextOptions, type Page} from '@playwright/test';
+import {test as base, expect, type BrowserContextOptions, type Page} from '@playwright/test';
 import {createTown, type Town} from './createTown';
 import {signIn} from './signIn';
+import {trackListenChannels} from './trackListenChannels';
 
 interface Fixtures {
     town: Town;
@@ -14,12 +15,17 @@ export const test = base.extend<Fixtures>({
     town: async ({}, provide) => provide(await createTown()),
 
     openApp: async ({browser}, provide) => {
-        const contexts: BrowserContext[] = [];
+        const cleanups: (() => Promise<void>)[] = [];
         const pageErrors: string[] = [];
 
         await provide(async (user, options) => {
             const context = await browser.newContext(options);
-            contexts.push(context);
+            const endListenChannels = trackListenChannels(context);
+            cleanups.push(async () => {
+                await context.unrouteAll({behavior: 'ignoreErrors'});
+                await context.close();
+                await endListenChannels();
+            });
             const page = await context.newPage();
             page.on('pageerror', error => pageErrors.push(error.stack ?? error.message));
             await page.goto('/');
@@ -29,8 +35,7 @@ export const test = base.extend<Fixtures>({
             return page;
         });
 
-        await Promise.all(contexts.map(context => context.unrouteAll({behavior: 'ignoreErrors'})));
-        await Promise.all(contexts.map(context => context.close()));
+        await Promise.all(cleanups.map(cleanUp => cleanUp()));
         expect(pageErrors, 'uncaught errors in the app').toEqual([]);
     },
 });
