@@ -26,10 +26,10 @@ const emulatorConfig = {
 const errorPattern =
     /^Error|^⬢ {2}(functions|firestore):|^⚠ {2}(functions|firestore):.*(error|failed|killed)|^> (?!.*"severity":"(DEBUG|INFO)")/i;
 
-/** Starts Auth, Firestore and Functions. The functions come from dev/functions and reload on each source change. */
-export async function startEmulators(supervisor: Supervisor): Promise<void> {
+/** Starts Auth, Firestore and Functions. The functions come from `entryPoint` and reload on each source change. */
+export async function startEmulators(supervisor: Supervisor, entryPoint = 'dev/functions/index.ts'): Promise<void> {
     const outputDirectory = path.join(emulatorDirectory, emulatorConfig.functions.source);
-    supervisor.addCleanup(await watchFunctionsPackage({entryPoint: 'dev/functions/index.ts', outputDirectory}));
+    supervisor.addCleanup(await watchFunctionsPackage({entryPoint, outputDirectory}));
 
     const configPath = path.join(emulatorDirectory, 'firebase.json');
     writeFileSync(configPath, JSON.stringify(emulatorConfig, null, 4));

@@ -13,7 +13,11 @@ import {createFakeLocalNotifications} from '../createFakeLocalNotifications';
 import {createMemoryStorage} from '../createMemoryStorage';
 import {waitForState} from './waitForState';
 
-const EMULATOR_PORTS = {authPort: ports.auth, firestorePort: ports.firestore, functionsPort: ports.functions};
+const EMULATOR_PORTS: Record<'authPort' | 'firestorePort' | 'functionsPort', number> = {
+    authPort: ports.auth,
+    firestorePort: ports.firestore,
+    functionsPort: ports.functions,
+};
 
 /** What a phone keeps when the app restarts. Firebase Auth stores the signed-in user under `appName`. */
 export function createDeviceState() {
