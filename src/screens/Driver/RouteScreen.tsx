@@ -15,9 +15,10 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {ConnectionBanner} from '../shared/ConnectionBanner';
 import {QueryPlaceholder} from '../shared/QueryPlaceholder';
 import {LiveRouteMap} from './LiveRouteMap';
+import {QueueNotices} from './QueueNotices';
+import {RemovedPickupsNotice} from './RemovedPickupsNotice';
 import {RouteDayTabs} from './RouteDayTabs';
 import {RouteHeader} from './RouteHeader';
-import {RouteNotices} from './RouteNotices';
 import {RouteSummary} from './RouteSummary';
 import {StopList} from './StopList';
 import {useRemovedPickups} from './useRemovedPickups';
@@ -28,7 +29,7 @@ const MIN_SUGGESTION_STOP_COUNT = 3;
 export function RouteScreen() {
     const {open} = useNavigation();
     const {status, routes, detachedStops, today} = useDriverRoutes();
-    const removals = useRemovedPickups(routes);
+    const {removedPickups, dismissRemovedPickups} = useRemovedPickups(routes);
     const [selectedDate, setSelectedDate] = useState<IsoDate>();
     const isSelectionValid = selectedDate === today || routes?.some(route => route.date === selectedDate);
     const date = selectedDate && isSelectionValid ? selectedDate : getInitialRouteDate(routes ?? [], today);
@@ -40,7 +41,13 @@ export function RouteScreen() {
             <>
                 <RouteHeader date={date} today={today} stops={stops} />
                 <RouteDayTabs routes={routes ?? []} date={date} today={today} onChange={setSelectedDate} />
-                <RouteNotices detachedStops={detachedStops} {...removals} />
+                <RemovedPickupsNotice
+                    pickups={removedPickups}
+                    routes={routes ?? []}
+                    today={today}
+                    onDismiss={dismissRemovedPickups}
+                />
+                <QueueNotices detachedStops={detachedStops} />
             </>
         );
     }

@@ -12,13 +12,5 @@ export function useRemovedPickups(routes: Route[] | undefined) {
         setRemovedPickups([...removedPickups, ...listRemovedPickups(previousRoutes ?? [], routes)]);
     }
 
-    // A pickup that moved to another day, or was assigned to this driver again, is not removed.
-    const pendingDonationIds = new Set(
-        routes?.flatMap(route => route.stops.filter(stop => stop.status === 'pending').map(stop => stop.donationId)),
-    );
-
-    return {
-        removedPickups: removedPickups.filter(pickup => !pendingDonationIds.has(pickup.donationId)),
-        dismissRemovedPickups: () => setRemovedPickups([]),
-    };
+    return {removedPickups, dismissRemovedPickups: () => setRemovedPickups([])};
 }
