@@ -3,6 +3,7 @@ import {LIMITS} from '../../src/entities/limits';
 import {parsePayload} from '../../functions/src/core/parsePayload';
 import {createSignInPolicy} from '../../functions/src/signIn/createSignInPolicy';
 import {buildPhotoInput} from '../../test/buildPhotoInput';
+import {buildSeriesInput} from '../../test/buildSeries';
 import {START_TIME} from '../../test/server/fakeServices';
 import {
     buildAddressInput,
@@ -120,6 +121,16 @@ test('accepts the last photo of the daily limit and refuses the next', async () 
     await expect(donor.call('uploadPhoto', {photo: buildPhotoInput()})).rejects.toMatchObject({
         details: {code: 'rate-limited'},
     });
+});
+
+test('refuses to skip a weekly date beyond windowAheadDays', async () => {
+    const donor = await server.createDonor();
+    await donor.call('saveSeries', {seriesId: 'bread', series: buildSeriesInput()});
+    const skipDate = (date: string) => donor.call('setSeriesDateSkipped', {seriesId: 'bread', date, isSkipped: true});
+
+    // The Thursdays 57 and 64 days after START_TIME.
+    await expect(skipDate('2027-05-06')).resolves.toBeNull();
+    await expect(skipDate('2027-05-13')).rejects.toMatchObject({details: {fieldErrors: {date: expect.any(String)}}});
 });
 
 test('the production sign-in policy has the stated limit per country', () => {

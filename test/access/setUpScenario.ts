@@ -93,7 +93,8 @@ async function createDonations(server: TestServer, {donor, admin, driver, remove
 async function deleteDonorProfile(server: TestServer, {deletedUser, admin}: Callers) {
     const donationId = await server.postDonation(deletedUser);
     await admin.call('claimDonation', {donationId});
-    await server.dependencies.auth.deleteUser(deletedUser.id);
+    // A bulk deletion fires no Auth trigger.
+    await server.dependencies.auth.deleteUsers([deletedUser.id]);
     await beginAccountDeletion(server.dependencies, {uid: deletedUser.id, phoneNumber: deletedUser.phone});
     return donationId;
 }
