@@ -21,6 +21,10 @@ const storedEntrySchema = z.object({
     updatedAt: z.number(),
 });
 
+function logAccessFailure(error: unknown): undefined {
+    console.warn(`Query cache access failed: error=${String(error)}`);
+}
+
 /**
  * The last server result of each query, for one account. The server can supply every entry again, so an entry that
  * cannot be read or written counts as absent and no method rejects.
@@ -31,10 +35,14 @@ export function createQueryCache(storage: AsyncStorage) {
     let lastCleanupAt = -Infinity;
 
     function runTask<Value>(task: () => Promise<Value>): Promise<Value | undefined> {
-        return enqueueTask(task).catch((error: unknown) => {
-            console.warn(`Query cache access failed: error=${String(error)}`);
-            return undefined;
-        });
+        return enqueueTask(task).catch(logAccessFailure);
+    }
+
+    /** Waits for the earlier tasks without joining the queue, so the reads of a cold start run concurrently. */
+    function runRead<Value>(read: () => Promise<Value>): Promise<Value | undefined> {
+        return enqueueTask(() => Promise.resolve())
+            .then(read)
+            .catch(logAccessFailure);
     }
 
     async function readEntry(key: string): Promise<CacheEntry | undefined> {
@@ -58,7 +66,7 @@ export function createQueryCache(storage: AsyncStorage) {
                 }
             }),
 
-        readEntry: (key: string) => runTask(() => readEntry(key)),
+        readEntry: (key: string) => runRead(() => readEntry(key)),
 
         writeEntry: (key: string, entry: CacheEntry) =>
             runTask(() => storage.setItem(key, JSON.stringify({version: CACHE_FORMAT_VERSION, ...entry}))),
