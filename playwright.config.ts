@@ -25,6 +25,10 @@ export default defineConfig({
         actionTimeout: 30_000,
         navigationTimeout: 60_000,
         screenshot: 'only-on-failure',
-        launchOptions: {executablePath: findChromium(), args: ['--disable-quic']},
+        launchOptions: {
+            executablePath: findChromium(),
+            // The Firestore SDK probes a Google host after a failed connection; tests resolve no name but loopback.
+            args: ['--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+        },
     },
 });

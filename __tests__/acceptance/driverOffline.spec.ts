@@ -54,8 +54,7 @@ test('an offline cold start keeps queued stops and later contacts, and the day t
     const {driver, assignPickup} = await createDriverTeam(town);
     const bread = await assignPickup('bread');
     const yogurt = await assignPickup('yogurt');
-    // Chromium treats the restarted page as public, so it needs this permission to reach the emulators.
-    const page = await openApp(driver, {permissions: ['local-network-access']});
+    const page = await openApp(driver);
     await expect(getStop(page, 4)).toBeAttached();
     await setOffline(page, true);
     await startRoute(page);

@@ -10,6 +10,8 @@ export async function setOffline(page: Page, isOffline: boolean) {
 export async function restartApp(page: Page) {
     const isAppFile = (url: URL) => url.href.startsWith(previewUrl) && url.pathname !== '/status';
     await page.context().route(isAppFile, async route => route.fulfill({response: await route.fetch()}));
+    // Chromium treats a fulfilled document as public, and asks before it lets one reach the emulators on loopback.
+    await page.context().grantPermissions(['local-network-access']);
     await page.reload();
 }
 
