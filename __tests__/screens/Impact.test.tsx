@@ -50,7 +50,7 @@ describe('Impact tab', () => {
 test('before the month’s first delivery, the Home card shows the last twelve months', () => {
     renderScreen(<ImpactSummaryCard />, {user: buildUser('donor'), queries: [buildTotalsResult('donor', '2027-02')]});
 
-    expect(screen.getByText('from 224 kg you gave in the last 12 months')).toBeTruthy();
+    expect(screen.getByText('from 224 kg you gave in 12 months')).toBeTruthy();
 });
 
 describe('receipt', () => {

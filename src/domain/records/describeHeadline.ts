@@ -14,7 +14,7 @@ const ROLE_PHRASES: Record<Role, string> = {
 const PERIOD_PHRASES: Record<ImpactPeriod, string> = {
     month: 'this month',
     year: 'this year',
-    twelveMonths: 'in the last 12 months',
+    twelveMonths: 'in 12 months',
 };
 
 /** Meals are derived from weight alone, so without a weight the headline counts deliveries. */

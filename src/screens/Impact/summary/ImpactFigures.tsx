@@ -30,7 +30,7 @@ export function ImpactFigures({summary, period}: {summary: ImpactSummary; period
     return (
         <>
             <BrandCard {...describeHeadline(total, period, role, unitSystem)} />
-            {total.deliveryCount > 0 && <StatTiles impact={total} />}
+            <StatTiles impact={total} />
             {total.mealCount > 0 && unweighed !== '' && (
                 <RowGroup>
                     <ListRow

@@ -29,6 +29,10 @@ function StatTile({icon, value, label}: {icon: IconName; value: string; label: s
 export function StatTiles({impact}: {impact: Impact}) {
     const {role, preferences} = useCurrentUser();
     const {weightKg, deliveryCount} = impact;
+    if (deliveryCount === 0 || (weightKg === 0 && !isStaffRole(role))) {
+        // The headline already states the number of deliveries.
+        return null;
+    }
 
     return (
         <Row shouldWrap gap="sm" style={styles.tiles}>
