@@ -6,6 +6,16 @@ function readShownNotifications(page) {
     return page.evaluate(key => JSON.parse(localStorage.getItem(key) ?? '[]'), STAND_IN_KEYS.shownNotifications);
 }
 
+/** A donor is prompted only after the active donations have loaded, and nothing is shown without the permission. */
+async function waitForPermission(page) {
+    const permissionKey = STAND_IN_KEYS.getPermissionKey('notifications');
+    await expect.poll(() => page.evaluate(key => localStorage.getItem(key), permissionKey)).toBe('granted');
+}
+
+async function listUnreadNotifications(town, userId) {
+    return (await town.listNotifications(userId)).filter(({readAt}) => readAt === null);
+}
+
 async function createClaimedDonation(town) {
     const [donor, {admin}] = await Promise.all([town.createDonor(), town.createOrganization()]);
     const donationId = await town.postDonation(donor);
@@ -16,6 +26,7 @@ async function createClaimedDonation(town) {
 test('a new alert appears as a local notification that opens the donation', async ({town, openApp}) => {
     const {donor, admin, donationId} = await createClaimedDonation(town);
     const page = await openApp(donor);
+    await waitForPermission(page);
     await expect(page.getByRole('tab', {name: 'Alerts'})).toContainText('1');
 
     await admin.call('unmatchDonation', {donationId});
@@ -35,6 +46,7 @@ test('a muted type stays in the list until it is marked read, without a local no
 }) => {
     const {donor, admin, donationId} = await createClaimedDonation(town);
     const page = await openApp(donor);
+    await waitForPermission(page);
     await selectTab(page, 'Profile');
     await clickButton(page, 'Notifications');
     await page.getByRole('switch', {name: 'Changes of plan'}).click();
@@ -50,7 +62,5 @@ test('a muted type stays in the list until it is marked read, without a local no
 
     await clickButton(page, 'Mark all read');
     await expect(getVisibleText(page, 'All caught up')).toBeVisible();
-    await expect
-        .poll(async () => (await town.listNotifications(donor.id)).filter(({readAt}) => readAt === null))
-        .toEqual([]);
+    await expect.poll(() => listUnreadNotifications(town, donor.id)).toEqual([]);
 });

@@ -3,6 +3,7 @@ import {expect, getVisibleText, test} from '../../test/acceptance/fixtures';
 import {
     clickButton,
     confirmDialog,
+    fillField,
     generateInvite,
     openTeam,
     signUpOrganization,
@@ -39,4 +40,23 @@ test('a removed member lands on Role Setup, and the cached phone numbers are era
 
     await expect(getVisibleText(memberPage, 'You’re no longer on a team')).toBeVisible();
     await expect.poll(() => readDeviceStorage(memberPage)).not.toContain(driver.phone);
+});
+
+test('the admin’s edits to the organization and the profile are stored', async ({town, openApp}) => {
+    const {id, admin} = await town.createOrganization();
+    const page = await openApp(admin);
+    await openTeam(page);
+
+    await clickButton(page, 'Edit organization');
+    await fillField(page, 'Service radius', '25');
+    await page.getByLabel('Time zone').selectOption('America/Chicago');
+    await clickButton(page, 'Save');
+    await clickButton(page, 'Back');
+    await clickButton(page, 'Edit profile');
+    await fillField(page, 'Contact phone', '(412) 555-0142 x23');
+    await clickButton(page, 'Save');
+
+    await expect(getVisibleText(page, '(412) 555-0142 ext. 23')).toBeVisible();
+    expect((await town.getUser(admin.id)).phone).toEqual({e164: '+14125550142', extension: '23'});
+    expect(await town.getOrganization(id)).toMatchObject({serviceRadiusKm: 25, timeZone: 'America/Chicago'});
 });

@@ -23,9 +23,15 @@ export async function pickAddress(page: Page, label: string, text = DEFAULT_ADDR
     await clickButton(page, 'Use this address');
 }
 
+interface SignUpOptions {
+    phone: string;
+    name?: string;
+    address?: string;
+}
+
 // Each sign-up starts on Welcome and ends on the role's first tab.
 
-export async function signUpDonor(page: Page, {phone, name = 'Sam Rivera', address = DEFAULT_ADDRESS}) {
+export async function signUpDonor(page: Page, {phone, name = 'Sam Rivera', address}: SignUpOptions) {
     await submitSignIn(page, phone, 'Create account');
     await clickButton(page, 'Donate food');
     await fillField(page, 'Your name', name);
@@ -34,7 +40,7 @@ export async function signUpDonor(page: Page, {phone, name = 'Sam Rivera', addre
     await expect(page.getByRole('tab', {name: 'Donations'})).toBeVisible();
 }
 
-export async function signUpOrganization(page: Page, {phone, name = 'Riverside Pantry', address = DEFAULT_ADDRESS}) {
+export async function signUpOrganization(page: Page, {phone, name = 'Riverside Pantry', address}: SignUpOptions) {
     await submitSignIn(page, phone, 'Create account');
     await clickButton(page, 'Set up a nonprofit');
     await fillField(page, 'Organization name', name);
@@ -45,12 +51,15 @@ export async function signUpOrganization(page: Page, {phone, name = 'Riverside P
     await expect(page.getByRole('tab', {name: 'Nearby'})).toBeVisible();
 }
 
-export async function signUpWithInvite(page: Page, {phone, inviteCode, name = 'Diego Novak'}) {
+export async function signUpWithInvite(
+    page: Page,
+    {phone, inviteCode, name = 'Diego Novak', address}: SignUpOptions & {inviteCode: string},
+) {
     await submitSignIn(page, phone, 'Create account');
     await clickButton(page, 'Join a team');
     await fillField(page, 'Invite code', inviteCode);
     await fillField(page, 'Your name', name);
-    await pickAddress(page, 'your address');
+    await pickAddress(page, 'your address', address);
     await clickButton(page, 'Join team');
     await expect(page.getByRole('tab', {name: 'Profile'})).toBeVisible();
 }
