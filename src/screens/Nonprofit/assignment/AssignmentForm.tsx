@@ -60,7 +60,12 @@ export function AssignmentForm({unavailableCount, onAssigned, ...input}: Assignm
         <>
             {notice &&
                 (isNoticeInContent ? (
-                    <IconText icon="alert-outline" text={notice.title} variant="captionStrong" tone="error" />
+                    <IconText
+                        icon="alert-outline"
+                        text={notice.title}
+                        variant="captionStrong"
+                        tone={notice.tone === 'info' ? 'secondary' : 'error'}
+                    />
                 ) : (
                     <Notice {...notice} />
                 ))}

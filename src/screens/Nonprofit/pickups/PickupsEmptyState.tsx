@@ -41,7 +41,7 @@ export function PickupsEmptyState({pickups}: {pickups: Pickups}) {
             <EmptyState
                 isCompact
                 icon="magnify"
-                title={`No matches in ${STATUS_LABELS[tab]}`}
+                title={`No results in ${STATUS_LABELS[tab]}`}
                 message="Search by food, donor, driver or address."
                 action={
                     tabWithMatches && {
