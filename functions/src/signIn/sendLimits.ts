@@ -32,10 +32,16 @@ export async function consumeSendLimits(
         userMessage: 'We can’t send codes right now. Please try again in an hour.',
     };
 
-    await consumeRateLimit(context, NUMBER_LIMIT, hashIdentifier(phone.e164));
-    await consumeRateLimit(context, callerLimit, hashIdentifier(getCallerNetwork(ipAddress)));
-    // Last, because every sender in the country contends for this document.
-    await consumeRateLimit(context, countryLimit, phone.countryCode);
+    const uses = [
+        {limit: NUMBER_LIMIT, subjectId: hashIdentifier(phone.e164)},
+        {limit: callerLimit, subjectId: hashIdentifier(getCallerNetwork(ipAddress))},
+        // Last, because every sender in the country contends for this document.
+        {limit: countryLimit, subjectId: phone.countryCode},
+    ];
+    // A policy without a limit needs no counter, and so takes no lock.
+    for (const {limit, subjectId} of uses.filter(use => use.limit.maxCount !== Infinity)) {
+        await consumeRateLimit(context, limit, subjectId);
+    }
 }
 
 export function refundNumberLimit(context: TransactionContext, phone: SignInPhone): Promise<void> {
