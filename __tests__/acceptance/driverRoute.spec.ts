@@ -1,11 +1,13 @@
 import {DateTime} from 'luxon';
 import {HOUR_MS, MINUTE_MS} from '../../src/domain/durations';
 import {
+    completeNextStop,
     createDriverTeam,
     dragStopAbove,
     expandStop,
     getStop,
     listScheduledNotifications,
+    startRoute,
 } from '../../test/acceptance/driverRoute';
 import {expect, getVisibleText, test} from '../../test/acceptance/fixtures';
 
@@ -41,6 +43,18 @@ test('saves a valid drag and a move by button', async ({town, openApp}) => {
             'dropoff Sourdough loaves',
             'dropoff Greek yogurt',
         ]);
+});
+
+test('keeps Mark done in view on a small phone as the route progresses', async ({town, openApp}) => {
+    const {driver, assignPickup} = await createDriverTeam(town);
+    await assignPickup('bread');
+    const page = await openApp(driver, {viewport: {width: 320, height: 568}});
+
+    await startRoute(page);
+    await expect(page.getByRole('button', {name: 'Mark done'})).toBeInViewport({ratio: 1});
+    await completeNextStop(page, 'From the baker');
+
+    await expect(getStop(page, 2).getByRole('button', {name: 'Mark done'})).toBeInViewport({ratio: 1});
 });
 
 test('applies the suggested order only once the driver accepts it', async ({town, openApp}) => {

@@ -101,6 +101,16 @@ describe('stops', () => {
         expect(getStop(4).queryByText('Mark done')).toBeNull();
     });
 
+    test('expands a stop that the driver had collapsed once it is next', async () => {
+        const {emitRoutes} = await renderRoutes([buildTodayRoute(stops)]);
+        expandStop(2);
+        fireEvent.press(getStop(2).getByRole('button', {expanded: true}));
+
+        emitRoutes([buildTodayRoute([finishStop(pickupA), dropoffA, pickupB, dropoffB])]);
+
+        expect(getStop(2).getByText('Mark done')).toBeOnTheScreen();
+    });
+
     test('flags a cancellation request on a collapsed pickup', async () => {
         const donation = buildDonation({id: 'b', status: 'assigned', cancellationRequest: {note: '', at: 0}});
         await renderRoutes([buildTodayRoute(stops)], {

@@ -1,7 +1,8 @@
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Divider} from '../../components/Divider';
 import {Row} from '../../components/Row';
-import {screenStyles} from '../../styles/screenStyles';
+import {spacing} from '../../styles/tokens';
 
 interface MoveButtonsProps {
     index: number;
@@ -11,12 +12,12 @@ interface MoveButtonsProps {
 
 /** The alternative to dragging, for one hand and for assistive technology. */
 export function MoveButtons({index, stopCount, onMove}: MoveButtonsProps) {
-    const buttonProps = {variant: 'text', isCompact: true, style: screenStyles.fill} as const;
+    const buttonProps = {variant: 'text', isCompact: true, style: styles.button} as const;
 
     return (
         <>
             <Divider />
-            <Row gap="xs">
+            <Row gap="xs" shouldWrap>
                 <Button
                     {...buttonProps}
                     label="Move up"
@@ -35,3 +36,7 @@ export function MoveButtons({index, stopCount, onMove}: MoveButtonsProps) {
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    button: {flexGrow: 1, paddingHorizontal: spacing.sm},
+});

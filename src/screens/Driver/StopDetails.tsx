@@ -29,25 +29,6 @@ export function StopDetails({stop, donation}: {stop: Stop; donation: Donation | 
 
     return (
         <>
-            <Touchable
-                aria-label={`${stop.donation.title}, ${loadText}, details`}
-                onPress={() => open('Donation/Detail', {donationId: stop.donationId})}
-                style={[styles.food, {backgroundColor: colors.background}]}>
-                <View style={screenStyles.fill}>
-                    <Text variant="bodyStrong">{stop.donation.title}</Text>
-                    <Text>{loadText}</Text>
-                </View>
-                <Icon name="chevron-right" size={22} tone="secondary" />
-            </Touchable>
-            <Stack gap="xs">
-                {stop.address.instructions !== '' && (
-                    <IconText icon="door-open" variant="body" text={stop.address.instructions} />
-                )}
-                {isPickup && stop.donation.notes !== '' && (
-                    <IconText icon="note-text-outline" variant="body" text={stop.donation.notes} />
-                )}
-                {stop.phone && <IconText icon="phone-outline" variant="body" text={formatPhoneText(stop.phone)} />}
-            </Stack>
             {cancellationRequest && (
                 <Notice
                     tone="error"
@@ -60,6 +41,27 @@ export function StopDetails({stop, donation}: {stop: Stop; donation: Donation | 
                     }
                 />
             )}
+            <Touchable
+                aria-label={`${stop.donation.title}, ${loadText}, details`}
+                onPress={() => open('Donation/Detail', {donationId: stop.donationId})}
+                style={[styles.food, {backgroundColor: colors.background}]}>
+                <View style={screenStyles.fill}>
+                    <Text variant="bodyStrong">{stop.donation.title}</Text>
+                    <Text>{loadText}</Text>
+                </View>
+                <Icon name="chevron-right" size={22} tone="secondary" />
+            </Touchable>
+            <Stack gap="xs">
+                {stop.address.instructions !== '' && (
+                    <IconText icon="door-open" variant="body" tone="default" text={stop.address.instructions} />
+                )}
+                {isPickup && stop.donation.notes !== '' && (
+                    <IconText icon="note-text-outline" variant="body" tone="default" text={stop.donation.notes} />
+                )}
+                {stop.phone && (
+                    <IconText icon="phone-outline" variant="body" tone="default" text={formatPhoneText(stop.phone)} />
+                )}
+            </Stack>
         </>
     );
 }

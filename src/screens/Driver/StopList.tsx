@@ -27,11 +27,6 @@ interface StopListProps {
     footer: ReactElement;
 }
 
-/** Includes the status, so that a stop collapses when it is finished. */
-function getExpansionKey(stop: DriverStop): string {
-    return `${stop.id}:${stop.status}`;
-}
-
 export function StopList({route, renderHeader, footer}: StopListProps) {
     const now = useNow();
     const {stops, rejectedMove, moveStopToIndex} = useStopOrder(route);
@@ -46,11 +41,16 @@ export function StopList({route, renderHeader, footer}: StopListProps) {
     const hiddenCount = !isHistoryVisible && nextIndex - 1 >= MIN_HIDDEN_STOP_COUNT ? nextIndex - 1 : 0;
     const hiddenQueuedCount = stops.slice(0, hiddenCount).filter(stop => stop.queuedEntryId).length;
     const finishedCount = stops.filter(stop => !isStopPending(stop)).length;
-    const listRef = useScrollToNextStop(`${route.status}:${finishedCount}`, nextIndex - hiddenCount);
+    const progressKey = `${route.status}:${finishedCount}`;
+    const listRef = useScrollToNextStop(progressKey, nextIndex - hiddenCount);
 
-    const setStopExpanded = useCallback((stop: DriverStop, isExpanded: boolean) => {
-        setExpansionsByKey(expansions => ({...expansions, [getExpansionKey(stop)]: isExpanded}));
-    }, []);
+    // A manual expansion lasts until the route progresses, so that each next stop starts expanded.
+    const setStopExpanded = useCallback(
+        (stop: DriverStop, isExpanded: boolean) => {
+            setExpansionsByKey(expansions => ({...expansions, [`${progressKey}:${stop.id}`]: isExpanded}));
+        },
+        [progressKey],
+    );
 
     function renderStop({item: stop, drag, isActive}: RenderItemParams<DriverStop>) {
         const index = stops.indexOf(stop);
@@ -66,7 +66,7 @@ export function StopList({route, renderHeader, footer}: StopListProps) {
                         now={now}
                         isNext={index === nextIndex}
                         isWorkable={isStopWorkable(stop, stops)}
-                        isExpanded={expansionsByKey[getExpansionKey(stop)] ?? index === nextIndex}
+                        isExpanded={expansionsByKey[`${progressKey}:${stop.id}`] ?? index === nextIndex}
                         isDragging={isActive}
                         onExpandedChange={setStopExpanded}
                         onDragStart={isPlanned ? drag : undefined}
