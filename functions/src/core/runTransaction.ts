@@ -1,9 +1,13 @@
+import type {Transaction} from 'firebase-admin/firestore';
 import type {EpochMs} from '../../../src/entities/fields';
 import type {Notification} from '../../../src/entities/Notification';
 import {getCollections, type Collections} from './collections';
 import type {Dependencies} from './Dependencies';
 import {sendPushMessages} from './sendPushMessages';
 import {UnitOfWork} from './UnitOfWork';
+
+// Concurrent assignments to one driver all write one route, and can exhaust the SDK's default of 5 attempts.
+const MAX_ATTEMPTS = 8;
 
 export type NotificationContent = Pick<Notification, 'type' | 'donationId' | 'title' | 'body'>;
 
@@ -23,7 +27,7 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
     const collections = getCollections(dependencies.firestore);
 
-    const committed = await dependencies.firestore.runTransaction(async transaction => {
+    async function runAttempt(transaction: Transaction) {
         const documents = new UnitOfWork(transaction);
         const now = dependencies.clock.getTime();
         const notifications: Notification[] = [];
@@ -40,8 +44,9 @@ export async function runTransaction<Result>(
         const result = await applyChanges({dependencies, collections, documents, now, notifyUsers});
         documents.flush();
         return {result, notifications};
-    });
+    }
 
+    const committed = await dependencies.firestore.runTransaction(runAttempt, {maxAttempts: MAX_ATTEMPTS});
     await sendPushMessages(dependencies, committed.notifications);
     return committed.result;
 }
