@@ -45,6 +45,7 @@ export function buildOrganization(overrides: Partial<Organization> = {}): Organi
         createdBy: 'npo_admin',
         createdAt: 0,
         closedAt: null,
+        staffIds: [],
         ...overrides,
     };
 }

@@ -71,8 +71,7 @@ describe('"New donation nearby"', () => {
         const copyIds = Array.from({length: 25}, (_value, index) => `copy${index}`);
         const batch = server.firestore.batch();
         for (const id of copyIds) {
-            batch.set(server.collections.organizations.doc(id), {...organization, id});
-            batch.set(server.collections.getMembers(id).doc(id), {id, role: 'npo_admin'});
+            batch.set(server.collections.organizations.doc(id), {...organization, id, staffIds: [id]});
         }
         await batch.commit();
         await createDonationInStatus('open');

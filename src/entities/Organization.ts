@@ -24,6 +24,8 @@ export interface Organization {
     taxId: string;
     /** When the admin confirmed that donors receive nothing in return. Receipts print that statement. */
     receiptStatementConfirmedAt: EpochMs | null;
+    /** The ids of the admin and the members, so that notifying them needs no query. It grants no access. */
+    staffIds: string[];
     createdBy: string | null;
     createdAt: EpochMs;
     closedAt: EpochMs | null;

@@ -2,6 +2,7 @@ import {HOUR_MS} from '../../../src/domain/durations';
 import {LIMITS} from '../../../src/entities/limits';
 import {createInvalidInputError} from '../../../src/entities/OperationError';
 import type {OperationInput} from '../../../src/entities/operations/operations';
+import {isStaffRole} from '../../../src/entities/User';
 import {consumeRateLimit, type RateLimit} from '../core/consumeRateLimit';
 import type {OperationHandler, RequestContext} from '../core/defineOperation';
 import {runRoleSetup, saveMemberProfile} from './roleSetup';
@@ -32,7 +33,8 @@ async function redeemInvite(context: RequestContext, input: OperationInput<'join
     }
 
     const {orgId, role} = invite;
-    const organization = await documents.getExisting(collections.organizations.doc(orgId));
+    const organizationReference = collections.organizations.doc(orgId);
+    const organization = await documents.getExisting(organizationReference);
     if (organization.closedAt !== null) {
         return {refusalMessage: UNKNOWN_INVITE_MESSAGE};
     }
@@ -42,6 +44,9 @@ async function redeemInvite(context: RequestContext, input: OperationInput<'join
 
     documents.set(inviteReference, {...invite, usedBy: userId});
     saveMemberProfile(context, input, orgId, role);
+    if (isStaffRole(role)) {
+        documents.set(organizationReference, {...organization, staffIds: [...organization.staffIds, userId]});
+    }
     return {orgId};
 }
 

@@ -17,6 +17,7 @@ export const registerOrganization: OperationHandler<'registerOrganization'> = (r
             temperatureLimits: DEFAULT_TEMPERATURE_LIMITS,
             taxId: '',
             receiptStatementConfirmedAt: null,
+            staffIds: [userId],
             createdBy: userId,
             createdAt: now,
             closedAt: null,

@@ -3,7 +3,6 @@ import type {Donation} from '../../../src/entities/Donation';
 import type {Measurement} from '../../../src/entities/Measurement';
 import {STAFF_ROLES} from '../../../src/entities/User';
 import {defineOperation, requireOrgId, type OperationContext} from '../core/defineOperation';
-import {listStaffIds} from '../core/listStaffIds';
 import {recordDelivery} from '../records/recordDelivery';
 import {updateStop} from '../routes/steps/updateStop';
 import {donationMessages} from './donationMessages';
@@ -19,7 +18,6 @@ async function receiveDonation(context: OperationContext, donation: Donation, re
     if (route && dropoff) {
         updateStop(context, route, {...dropoff, status: 'done', doneAt: now});
     }
-    context.notifyUsers([donation.donorId, donation.driverId], donationMessages.describeDelivery(donation));
     return applyAction(context, donation, 'confirmReceipt', {
         type: 'receipt_confirmed',
         actor: user,
@@ -52,12 +50,15 @@ export const confirmReceipt = defineOperation<'confirmReceipt'>({
         }
 
         const orgId = requireOrgId(user);
-        const [delivered, organization, staffIds] = await Promise.all([
+        const [delivered, organization] = await Promise.all([
             (isDelivered ? correctReceipt : receiveDonation)(context, donation, measurement),
             documents.getExisting(collections.organizations.doc(orgId)),
-            listStaffIds(context, orgId),
         ]);
-        const colleagueIds = staffIds.filter(id => id !== user.id);
+        const colleagueIds = organization.staffIds.filter(id => id !== user.id);
+        if (!isDelivered) {
+            const recipientIds = [donation.donorId, donation.driverId, ...colleagueIds];
+            context.notifyUsers(recipientIds, donationMessages.describeDelivery(donation));
+        }
         await recordDelivery(context, await checkTemperature(context, delivered, organization, colleagueIds));
         return null;
     },

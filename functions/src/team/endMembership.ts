@@ -6,6 +6,7 @@ import type {TransactionContext} from '../core/runTransaction';
 import type {Actor} from '../donations/steps/recordEvent';
 import {saveDonation} from '../donations/steps/saveDonation';
 import {unassignDonation} from '../donations/steps/unassignDonation';
+import {routeMessages} from '../routes/routeMessages';
 import {teamMessages} from './teamMessages';
 
 /** Food on board stays In transit, with its dropoff stop, until the staff confirm receipt. */
@@ -24,6 +25,7 @@ async function releaseAssignments(
 
     for (const donation of assigned) {
         await unassignDonation(context, donation, 'changeDriver', {type: 'unassigned', actor, changes: {issue}});
+        context.notifyUsers([donation.donorId], routeMessages.describeDelayedPickup(donation));
     }
     for (const donation of onBoard) {
         await saveDonation(context, {...donation, issue});
@@ -39,6 +41,12 @@ async function releaseAssignments(
     }
 }
 
+async function removeStaffId({collections, documents}: TransactionContext, orgId: string, userId: string) {
+    const reference = collections.organizations.doc(orgId);
+    const organization = await documents.getExisting(reference);
+    documents.set(reference, {...organization, staffIds: organization.staffIds.filter(id => id !== userId)});
+}
+
 /** Takes a member off the team. The profile stays without a role, so the app shows Role Setup. */
 export async function endMembership(
     context: TransactionContext,
@@ -52,5 +60,7 @@ export async function endMembership(
     documents.delete(collections.getMembers(orgId).doc(member.id));
     if (member.role === 'driver') {
         await releaseAssignments(context, orgId, member.id, actor);
+    } else {
+        await removeStaffId(context, orgId, member.id);
     }
 }

@@ -15,9 +15,8 @@ export interface StopEntry {
     measurement: Measurement | null;
 }
 
-/** `organization` and `staffIds` are those of the route. `user` may since have left it. */
+/** `organization` is that of the route. `user` may since have left it. */
 export interface StopEntryContext extends RequestContext {
     user: User;
     organization: Organization;
-    staffIds: string[];
 }

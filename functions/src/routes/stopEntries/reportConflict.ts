@@ -26,5 +26,5 @@ export function reportConflict(context: StopEntryContext, record: StopRecord, en
         resolvedAt: null,
     };
     documents.set(collections.reports.doc(report.id), report);
-    context.notifyUsers(context.staffIds, routeMessages.describeConflict(report));
+    context.notifyUsers(context.organization.staffIds, routeMessages.describeConflict(report));
 }

@@ -19,7 +19,8 @@ function buildIssue(type: 'pickup_failed' | 'dropoff_failed', {failureReason, no
 }
 
 export async function completePickup(context: StopEntryContext, donation: Donation, entry: StopEntry): Promise<void> {
-    const {organization, staffIds} = context;
+    const {organization} = context;
+    const {staffIds} = organization;
     const pickedUp = await applyAction(context, donation, 'pickUp', {
         ...getEntryEventDetails(context, entry),
         type: 'picked_up',
@@ -46,7 +47,10 @@ export async function completeDropoff(context: StopEntryContext, donation: Donat
         type: 'delivered',
         changes: {deliveredAt: entry.doneAt, issue: null},
     });
-    context.notifyUsers([donation.donorId, ...context.staffIds], donationMessages.describeDelivery(delivered));
+    context.notifyUsers(
+        [donation.donorId, ...context.organization.staffIds],
+        donationMessages.describeDelivery(delivered),
+    );
     await recordDelivery(context, delivered);
 }
 
@@ -61,7 +65,7 @@ export async function failPickup(
         type: 'pickup_failed',
         changes: {issue: buildIssue('pickup_failed', entry)},
     });
-    context.notifyUsers(context.staffIds, routeMessages.describeFailedPickup(donation, reason));
+    context.notifyUsers(context.organization.staffIds, routeMessages.describeFailedPickup(donation, reason));
     context.notifyUsers([donation.donorId], routeMessages.describeDelayedPickup(donation));
 }
 
@@ -76,5 +80,5 @@ export async function failDropoff(
         type: 'dropoff_failed',
         changes: {issue: buildIssue('dropoff_failed', entry)},
     });
-    context.notifyUsers(context.staffIds, routeMessages.describeFailedDropoff(donation, reason));
+    context.notifyUsers(context.organization.staffIds, routeMessages.describeFailedDropoff(donation, reason));
 }

@@ -9,7 +9,6 @@ import {
     type OperationRequest,
     type RequestContext,
 } from '../../core/defineOperation';
-import {listStaffIds} from '../../core/listStaffIds';
 import {getDonationReferences} from '../../donations/getDonationReferences';
 import {storePhoto} from '../../photos/storePhoto';
 import {getStopRecords, type StopRecord} from '../StopRecord';
@@ -50,11 +49,8 @@ async function authorizeSubmission(context: RequestContext, {routeId, stops}: St
     if (!user || orgId === undefined) {
         throw createForbiddenError(`Caller has no profile: routeId=${routeId}`);
     }
-    const [organization, staffIds] = await Promise.all([
-        documents.getExisting(collections.organizations.doc(orgId)),
-        listStaffIds(context, orgId),
-    ]);
-    return {context: {...context, user, organization, staffIds}, records: [...new Set(records)]};
+    const organization = await documents.getExisting(collections.organizations.doc(orgId));
+    return {context: {...context, user, organization}, records: [...new Set(records)]};
 }
 
 async function processSubmission(
