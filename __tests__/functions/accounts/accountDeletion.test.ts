@@ -11,7 +11,7 @@ import {signIn} from '../../../test/server/signIn';
 jest.mock('firebase-functions/logger');
 
 const server = setUpTestServer();
-const {users, completeStop, createDonationInStatus, getStatus} = setUpWorkflow(server);
+const {users, buildCompletion, completeStop, createDonationInStatus, getStatus} = setUpWorkflow(server);
 const listTitles = async user => (await server.listNotifications(user.id)).map(({title}) => title);
 
 afterEach(() => jest.restoreAllMocks());
@@ -160,6 +160,17 @@ describe('a deleted driver', () => {
         });
     });
 
+    test('leaves a conflict report its note, and no reference to the deleted photo', async () => {
+        const donationId = await createDonationInStatus('assigned');
+        const completion = await buildCompletion(donationId, 'pickup', {photo: buildPhotoInput()});
+        await users.admin.call('unmatchDonation', {donationId});
+        await users.driver.call('completeStops', completion);
+
+        await server.deleteAccount(users.driver);
+
+        expect(await server.listDocuments('reports')).toMatchObject([{note: completion.note, photoUrl: null}]);
+    });
+
     test('leaves food on board for the staff to confirm', async () => {
         const donationId = await createDonationInStatus('picked_up');
         await server.deleteAccount(users.driver);
@@ -239,6 +250,33 @@ describe('a deleted admin without other staff', () => {
         await server.runJobs();
 
         expect((await server.getUser(users.driver.id)).role).toBeNull();
+    });
+
+    test('leaves undelivered food In transit during the grace period', async () => {
+        const donationId = await createDonationInStatus('picked_up');
+        await server.deleteAccount(users.admin);
+        server.clock.advance(DELIVERY_GRACE_MS - 1);
+
+        await server.runJobs();
+
+        expect(await getStatus(donationId)).toBe('picked_up');
+    });
+
+    test.each([
+        ['is still on the team', async () => {}],
+        ['was removed earlier', () => users.admin.call('removeMember', {memberId: users.driver.id})],
+    ])('cancels undelivered food after the grace period when its driver %s', async (_description, changeTeam) => {
+        const donationId = await createDonationInStatus('picked_up');
+        await changeTeam();
+        await server.deleteAccount(users.admin);
+        server.clock.advance(DELIVERY_GRACE_MS);
+
+        await server.runJobs();
+
+        expect(await getStatus(donationId)).toBe('cancelled');
+        expect(await server.listRoutes(users.driver.id)).toMatchObject([{status: 'completed'}]);
+        expect(await server.listDocuments('deliveries')).toEqual([]);
+        expect(await listTitles(users.donor)).toContain('Delivery not confirmed');
     });
 });
 

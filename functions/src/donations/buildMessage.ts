@@ -22,3 +22,11 @@ export function quoteTitle({title}: Pick<Donation, 'title'>): string {
 export function getOrganizationName({organization}: Donation): string {
     return organization?.name ?? 'The organization';
 }
+
+/** Names and links a single donation, and counts several. */
+export function summarizeDonations(donations: readonly Donation[]): {donationId: string | null; subject: string} {
+    const [donation] = donations;
+    return donation && donations.length === 1
+        ? {donationId: donation.id, subject: quoteTitle(donation)}
+        : {donationId: null, subject: `${donations.length} donations`};
+}

@@ -1,15 +1,7 @@
 import type {Donation} from '../../../src/entities/Donation';
 import type {Organization} from '../../../src/entities/Organization';
 import type {NotificationContent} from '../core/runTransaction';
-import {quoteTitle} from '../donations/buildMessage';
-
-/** Names and links a single donation, and counts several. */
-function summarizeDonations(donations: readonly Donation[]): {donationId: string | null; subject: string} {
-    const [donation] = donations;
-    return donation && donations.length === 1
-        ? {donationId: donation.id, subject: quoteTitle(donation)}
-        : {donationId: null, subject: `${donations.length} donations`};
-}
+import {buildMessage, getOrganizationName, quoteTitle, summarizeDonations} from '../donations/buildMessage';
 
 // No text names a person, so that a deleted account leaves no name in other users' notifications.
 export const teamMessages = {
@@ -33,6 +25,11 @@ export const teamMessages = {
         const {donationId, subject} = summarizeDonations(donations);
         const body = `A driver left the team with ${subject} still on board. Confirm receipt once the food arrives.`;
         return {donationId, type: 'needs_attention', title: 'Food still on board', body};
+    },
+
+    describeUnconfirmedDelivery(donation: Donation): NotificationContent {
+        const body = `${getOrganizationName(donation)} left Gleanway without confirming that ${quoteTitle(donation)} arrived, so the donation is closed.`;
+        return buildMessage(donation, 'plan_changed', 'Delivery not confirmed', body);
     },
 
     describeDayOffConflict(dateText: string, donations: readonly Donation[]): NotificationContent {
