@@ -38,6 +38,29 @@ describe('a lost claim', () => {
     });
 });
 
+describe('the daily limit on home claims', () => {
+    beforeEach(() =>
+        server.collections.rateLimits
+            .doc(`homeClaims_${users.organization.id}`)
+            .set({count: LIMITS.homeClaimsPerDay - 1, expiresAt: START_TIME + DAY_MS}),
+    );
+
+    test('accepts the last claim and refuses the next, by any staff member', async () => {
+        await createDonationInStatus('matched', {donor: users.homeDonor});
+        const donationId = await server.postDonation(users.homeDonor);
+
+        await expect(users.member.call('claimDonation', {donationId})).rejects.toMatchObject({
+            details: {code: 'rate-limited'},
+        });
+    });
+
+    test('does not apply to a business’s donation', async () => {
+        await createDonationInStatus('matched', {donor: users.homeDonor});
+
+        expect(await workflow.getStatus(await createDonationInStatus('matched'))).toBe('matched');
+    });
+});
+
 describe('unmatchDonation', () => {
     test('deletes a route that has no other stop', async () => {
         await users.admin.call('unmatchDonation', {donationId: await createDonationInStatus('assigned')});

@@ -22,7 +22,7 @@ export const seriesInputSchema = z
         bestBeforeOffsetMinutes: z
             .number()
             .int()
-            .max(3650 * MINUTES_PER_DAY),
+            .max(LIMITS.seriesBestBeforeDays * MINUTES_PER_DAY, 'Choose an earlier best-before time.'),
     })
     .refine(series => series.endMinute - series.startMinute > LIMITS.windowMinMinutes, {
         path: ['endMinute'],

@@ -9,13 +9,11 @@ import {notifyStaff} from '../donations/steps/notifyStaff';
 import {requireMember} from './membership';
 import {teamMessages} from './teamMessages';
 
-const MAX_DAYS_AHEAD = 366;
-
 function validateNewDayOff(date: IsoDate, today: IsoDate, otherDayCount: number): void {
     if (date < today) {
         throw createInvalidInputError({date: 'That day has already passed.'});
     }
-    if (date > addDays(today, MAX_DAYS_AHEAD)) {
+    if (date > addDays(today, LIMITS.dayOffAheadDays)) {
         throw createInvalidInputError({date: 'Choose a day within the next year.'});
     }
     if (otherDayCount >= LIMITS.daysOff) {
