@@ -16,20 +16,26 @@ import {handleRequest} from './handleRequest';
 import {executeJobs} from './jobs/executeJobs';
 import {scheduledJobs} from './jobs/scheduledJobs';
 
+// Above the two minutes that the app allows for uploading the largest proof photo on a slow link.
+const API_TIMEOUT_SECONDS = 150;
+
 /** `secrets` are those that `services` read. A deployed function can read only the secrets that are bound to it. */
 export function createFunctions(services: Services, secrets: SecretParam[] = []) {
     const dependencies: Dependencies = {...services, ...connectFirebase(initializeApp())};
 
     return {
         // Requests mostly wait for Firestore, so one instance serves many, and they share its geocoder index.
-        api: onCall({secrets, memory: '1GiB', concurrency: 40, maxInstances: 20, timeoutSeconds: 60}, async request => {
-            const caller = {userId: request.auth?.uid ?? null, ipAddress: getCallerAddress(request.rawRequest)};
-            try {
-                return await handleRequest(dependencies, caller, request.data);
-            } catch (error) {
-                throw error instanceof OperationError ? toHttpsError(error) : error;
-            }
-        }),
+        api: onCall(
+            {secrets, memory: '1GiB', concurrency: 40, maxInstances: 20, timeoutSeconds: API_TIMEOUT_SECONDS},
+            async request => {
+                const caller = {userId: request.auth?.uid ?? null, ipAddress: getCallerAddress(request.rawRequest)};
+                try {
+                    return await handleRequest(dependencies, caller, request.data);
+                } catch (error) {
+                    throw error instanceof OperationError ? toHttpsError(error) : error;
+                }
+            },
+        ),
 
         onBroadcastCreated: onDocumentCreated(
             {

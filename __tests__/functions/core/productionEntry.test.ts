@@ -1,6 +1,8 @@
 import {deleteApp, getApp} from 'firebase-admin/app';
 import * as functions from '../../../functions/src';
 import {getCallerAddress} from '../../../functions/src/core/getCallerAddress';
+import {LIMITS} from '../../../src/entities/limits';
+import {getUploadTimeout} from '../../../src/stores/stopQueue/sendEntry';
 
 afterAll(() => deleteApp(getApp()));
 
@@ -13,6 +15,15 @@ test.each(Object.keys(functions))('%s is bound to both gateway secrets', name =>
 
 test.each(['onUserDeleted', 'onBroadcastCreated'])('%s is retried after a failure', name => {
     expect(functions[name].__endpoint.eventTrigger.retry).toBe(true);
+});
+
+test('the api function’s timeout exceeds the app’s timeout for the largest photo', () => {
+    const photo = {
+        imageBase64: Buffer.alloc(LIMITS.photoBytes).toString('base64'),
+        thumbnailBase64: Buffer.alloc(LIMITS.thumbnailBytes).toString('base64'),
+    };
+
+    expect(functions.api.__endpoint.timeoutSeconds * 1000).toBeGreaterThan(getUploadTimeout(photo));
 });
 
 test('a refusal reaches the client as the details of an HttpsError', async () => {

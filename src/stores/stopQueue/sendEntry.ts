@@ -12,7 +12,7 @@ function toStopReference({stopId, donationId, kind}: QueuedStop): StopReference 
     return {stopId, donationId, kind};
 }
 
-function getUploadTimeout(photo: PhotoInput | null): number {
+export function getUploadTimeout(photo: PhotoInput | null): number {
     const byteCount = photo ? photo.imageBase64.length + photo.thumbnailBase64.length : 0;
     return REQUEST_TIMEOUT_MS + Math.ceil(byteCount / SLOWEST_UPLOAD_BYTES_PER_MS);
 }
