@@ -1,6 +1,7 @@
+import {sortStops} from '../../../src/domain/routeStops';
 import {DROPOFF_BEFORE_PICKUP_MESSAGE, validateStopOrder} from '../../../src/domain/validateStopOrder';
 import {createInvalidInputError, OperationError} from '../../../src/entities/OperationError';
-import type {Route, Stop} from '../../../src/entities/Route';
+import type {Route} from '../../../src/entities/Route';
 import {isStaffRole, STAFF_ROLES} from '../../../src/entities/User';
 import {createForbiddenError, defineOperation, type OperationContext} from '../core/defineOperation';
 import {routeMessages} from './routeMessages';
@@ -24,12 +25,6 @@ async function requirePlannedRoute({collections, documents, user}: OperationCont
         });
     }
     return route;
-}
-
-/** The sort is stable, so stops that were assigned after the caller read the route keep their order, at the end. */
-function sortStops(stops: Stop[], stopIds: string[]): Stop[] {
-    const getRank = ({id}: Stop) => (stopIds.includes(id) ? stopIds.indexOf(id) : stopIds.length);
-    return stops.toSorted((first, second) => getRank(first) - getRank(second));
 }
 
 export const reorderStops = defineOperation<'reorderStops'>({

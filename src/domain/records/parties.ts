@@ -1,8 +1,10 @@
 import type {DeliveryParties} from '../../entities/Delivery';
 import type {Role} from '../../entities/User';
 
+export const DELETED_DONOR_NAME = 'Former donor';
+
 export function getDonorName({donorName}: DeliveryParties): string {
-    return donorName ?? 'Former donor';
+    return donorName ?? DELETED_DONOR_NAME;
 }
 
 /** The name of the other side: the organization for a donor, and the donor for staff. */

@@ -1,4 +1,4 @@
-import type {Donation} from '../../../../src/entities/Donation';
+import type {Donation, DonationStatus} from '../../../../src/entities/Donation';
 import type {Stop} from '../../../../src/entities/Route';
 import {getCollections} from '../../core/collections';
 import type {Dependencies} from '../../core/Dependencies';
@@ -9,7 +9,7 @@ import {forEachDocument} from '../../jobs/forEachDocument';
 import {saveRoute} from '../../routes/steps/saveRoute';
 import {buildPublicStopLocation} from '../../routes/steps/stopLocations';
 
-const CANCELLABLE_STATUSES = ['open', 'matched', 'assigned'];
+const CANCELLABLE_STATUSES: readonly DonationStatus[] = ['open', 'matched', 'assigned'];
 
 function anonymizeStop(stop: Stop, donation: Donation): Stop {
     const withoutNotes = {...stop, donation: {...stop.donation, notes: ''}};

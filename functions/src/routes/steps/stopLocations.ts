@@ -1,3 +1,4 @@
+import {DELETED_DONOR_NAME} from '../../../../src/domain/records/parties';
 import type {Address} from '../../../../src/entities/Address';
 import type {Donation} from '../../../../src/entities/Donation';
 import type {PhoneNumber} from '../../../../src/entities/PhoneNumber';
@@ -6,7 +7,6 @@ import type {Stop} from '../../../../src/entities/Route';
 export type StopLocation = Pick<Stop, 'name' | 'address' | 'phone'>;
 
 const HOME_STOP_NAME = 'Home donor';
-const DELETED_DONOR_STOP_NAME = 'Former donor';
 
 /** Takes a donation's contact for a pickup, and the organization for a dropoff. */
 export function buildStopLocation(source: {name: string; phone: PhoneNumber; address: Address}): StopLocation {
@@ -18,7 +18,7 @@ export function buildStopLocation(source: {name: string; phone: PhoneNumber; add
 export function buildPublicStopLocation(donation: Donation): StopLocation {
     const {donorType, donorName, pickupAddress, lat, lng} = donation;
     return {
-        name: donorType === 'home' ? HOME_STOP_NAME : (donorName ?? DELETED_DONOR_STOP_NAME),
+        name: donorType === 'home' ? HOME_STOP_NAME : (donorName ?? DELETED_DONOR_NAME),
         phone: null,
         address: {text: pickupAddress, lat, lng, isExact: false, instructions: ''},
     };
