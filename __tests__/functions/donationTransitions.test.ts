@@ -122,6 +122,14 @@ test.each([
     expect(await workflow.listRecipients(title)).toEqual(expectedRecipients);
 });
 
+test('a confirmed receipt sends "Delivered" to the donor, the driver and the other staff', async () => {
+    const donationId = await createDonationInStatus('picked_up');
+
+    await users.admin.call('confirmReceipt', {donationId, measurement: null});
+
+    expect(await workflow.listRecipients('Delivered')).toEqual(['donor', 'driver', 'member']);
+});
+
 test('a failed push blocks neither the claim nor its stored notification', async () => {
     const donationId = await createDonationInStatus('open');
     await users.donor.call('registerPushToken', {pushToken: 'donor-device'});

@@ -123,6 +123,24 @@ describe('completeStops', () => {
         ]);
     });
 
+    test('notifies each staff member once of dropoffs that are completed together', async () => {
+        const firstId = await createDonationInStatus('picked_up');
+        const secondId = await createDonationInStatus('picked_up', {donor: users.homeDonor});
+        const [first, second] = await Promise.all([firstId, secondId].map(id => buildCompletion(id, 'dropoff')));
+
+        await users.driver.call('completeStops', {...first, stops: [...first.stops, ...second.stops]});
+
+        expect(await workflow.listRecipients('Delivered')).toEqual(['admin', 'donor', 'homeDonor', 'member']);
+    });
+
+    test('does not repeat "Delivered" when it only adds a proof', async () => {
+        const donationId = await createDonationInStatus('delivered');
+
+        await completeStop(donationId, 'dropoff', {photo});
+
+        expect(await workflow.listRecipients('Delivered')).toEqual(['admin', 'donor', 'member']);
+    });
+
     test('only adds its proof after the staff have confirmed receipt', async () => {
         const donationId = await createDonationInStatus('picked_up');
         await users.admin.call('confirmReceipt', {donationId, measurement: null});

@@ -87,10 +87,13 @@ describe('updateOrganization', () => {
         expect((await server.getStop(donationId, 'pickup')).name).toBe('Corner Bakery');
     });
 
-    test('tells a driver that the dropoff moved', async () => {
+    test.each([
+        ['a new address', chicagoAddress],
+        ['a moved pin', {...buildOrganizationInput().address, lat: 40.46}],
+    ])('tells a driver that the dropoff has %s', async (_description, address) => {
         await createDonationInStatus('assigned');
 
-        await updateOrganization({address: chicagoAddress});
+        await updateOrganization({address});
 
         expect(await server.listDocuments('notifications', {title: 'Dropoff address changed'})).toMatchObject([
             {userId: users.driver.id},

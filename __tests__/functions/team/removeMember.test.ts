@@ -1,8 +1,9 @@
+import {buildAddressInput} from '../../../test/server/inputs';
 import {setUpTestServer} from '../../../test/server/setUpTestServer';
 import {setUpWorkflow} from '../../../test/server/setUpWorkflow';
 
 const server = setUpTestServer();
-const {users, createDonationInStatus} = setUpWorkflow(server);
+const {users, createDonationInStatus, listRecipients} = setUpWorkflow(server);
 
 const removeMember = ({id}) => users.admin.call('removeMember', {memberId: id});
 
@@ -53,6 +54,14 @@ test('tells the staff about the unassigned donations and the food on board', asy
     );
 });
 
+test('tells the donor that the announced pickup is delayed', async () => {
+    await createDonationInStatus('assigned');
+
+    await removeMember(users.driver);
+
+    expect(await listRecipients('Pickup delayed')).toEqual(['donor']);
+});
+
 test('leaves food on board In transit, flagged for the staff', async () => {
     const donationId = await createDonationInStatus('picked_up');
 
@@ -86,4 +95,16 @@ test('leaves no donation with a driver who is removed during the assignment', as
     expect(['assigned', 'conflict']).toContain(assignment);
     expect(await server.getDonation(donationId)).toMatchObject({status: 'matched', driverId: null});
     expect(await server.listRoutes(users.driver.id)).toEqual([]);
+});
+
+test('sends a removed driver nothing more about the food on board', async () => {
+    const donationId = await createDonationInStatus('picked_up');
+    await removeMember(users.driver);
+    const expectedNotifications = await server.listNotifications(users.driver.id);
+    const organization = await server.getOrganization(users.organization.id);
+
+    await users.admin.call('updateOrganization', {organization: {...organization, address: buildAddressInput()}});
+    await users.admin.call('confirmReceipt', {donationId, measurement: null});
+
+    expect(await server.listNotifications(users.driver.id)).toEqual(expectedNotifications);
 });

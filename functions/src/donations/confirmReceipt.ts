@@ -7,6 +7,7 @@ import {recordDelivery} from '../records/recordDelivery';
 import {updateStop} from '../routes/steps/updateStop';
 import {donationMessages} from './donationMessages';
 import {getDonationReferences} from './getDonationReferences';
+import {getDriverRecipientId} from './getDriverRecipientId';
 import {requireAction, requireDonation} from './requireAction';
 import {applyAction} from './steps/applyAction';
 import {checkTemperature} from './steps/checkTemperature';
@@ -56,7 +57,7 @@ export const confirmReceipt = defineOperation<'confirmReceipt'>({
         ]);
         const colleagueIds = organization.staffIds.filter(id => id !== user.id);
         if (!isDelivered) {
-            const recipientIds = [donation.donorId, donation.driverId, ...colleagueIds];
+            const recipientIds = [donation.donorId, getDriverRecipientId(donation), ...colleagueIds];
             context.notifyUsers(recipientIds, donationMessages.describeDelivery(donation));
         }
         await recordDelivery(context, await checkTemperature(context, delivered, organization, colleagueIds));

@@ -5,7 +5,8 @@ import {getEffectiveMeasurement, getRemainingQuantity} from '../../../src/domain
 import type {Donation, TimedAlert} from '../../../src/entities/Donation';
 import type {EpochMs} from '../../../src/entities/fields';
 import type {UnitSystem} from '../../../src/entities/User';
-import {buildMessage, getOrganizationName, quoteTitle} from './buildMessage';
+import type {NotificationContent} from '../core/runTransaction';
+import {buildMessage, getOrganizationName, quoteTitle, summarizeDonations} from './buildMessage';
 import {formatMessageTime} from './formatMessageTime';
 
 function formatDeadline(donation: Donation): string {
@@ -77,9 +78,11 @@ export const donationMessages = {
         return buildMessage(donation, 'picked_up', 'Partly picked up', body);
     },
 
-    describeDelivery(donation: Donation) {
-        const body = `${getOrganizationName(donation)} received ${quoteTitle(donation)}.`;
-        return buildMessage(donation, 'delivered', 'Delivered', body);
+    /** `donations` were delivered together, to one organization. */
+    describeDelivery(...donations: [Donation, ...Donation[]]): NotificationContent {
+        const {donationId, subject} = summarizeDonations(donations);
+        const body = `${getOrganizationName(donations[0])} received ${subject}.`;
+        return {donationId, type: 'delivered', title: 'Delivered', body};
     },
 
     describeTemperature(donation: Donation, flag: NonNullable<Donation['temperatureFlag']>, unitSystem: UnitSystem) {

@@ -1,14 +1,20 @@
 import {isDeepStrictEqual} from 'node:util';
+import type {Address} from '../../../src/entities/Address';
 import type {Organization} from '../../../src/entities/Organization';
 import {listActiveDonations} from '../accounts/listActiveDonations';
 import {updatePendingStops} from '../accounts/updatePendingStops';
 import {defineOperation, requireOrgId} from '../core/defineOperation';
 import {isSamePhoneNumber} from '../core/isSamePhoneNumber';
 import type {TransactionContext} from '../core/runTransaction';
+import {getDriverRecipientId} from '../donations/getDriverRecipientId';
 import {saveDonation} from '../donations/steps/saveDonation';
 import {resolveAddress} from '../geocoding/resolveAddress';
 import {buildStopLocation} from '../routes/steps/stopLocations';
 import {teamMessages} from './teamMessages';
+
+function isRelocated(previous: Address, updated: Address): boolean {
+    return updated.text !== previous.text || updated.lat !== previous.lat || updated.lng !== previous.lng;
+}
 
 async function updateCopies(context: TransactionContext, previous: Organization, updated: Organization): Promise<void> {
     const {id, name, phone} = updated;
@@ -24,11 +30,8 @@ async function updateCopies(context: TransactionContext, previous: Organization,
             await saveDonation(context, {...donation, organization: {name, phone}});
         }
     }
-    if (updated.address.text !== previous.address.text) {
-        context.notifyUsers(
-            donations.map(({driverId}) => driverId),
-            teamMessages.describeMovedDropoff(updated),
-        );
+    if (isRelocated(previous.address, updated.address)) {
+        context.notifyUsers(donations.map(getDriverRecipientId), teamMessages.describeMovedDropoff(updated));
     }
 }
 

@@ -41,16 +41,14 @@ export async function completePickup(context: StopEntryContext, donation: Donati
     await checkTemperature(context, pickedUp, organization, staffIds);
 }
 
+/** The caller notifies the staff, once for all the dropoffs of a request. */
 export async function completeDropoff(context: StopEntryContext, donation: Donation, entry: StopEntry): Promise<void> {
     const delivered = await applyAction(context, donation, 'deliver', {
         ...getEntryEventDetails(context, entry),
         type: 'delivered',
         changes: {deliveredAt: entry.doneAt, issue: null},
     });
-    context.notifyUsers(
-        [donation.donorId, ...context.organization.staffIds],
-        donationMessages.describeDelivery(delivered),
-    );
+    context.notifyUsers([donation.donorId], donationMessages.describeDelivery(delivered));
     await recordDelivery(context, delivered);
 }
 

@@ -1,4 +1,6 @@
 import {createHash} from 'node:crypto';
+import type {Donation} from '../../../../src/entities/Donation';
+import {LIMITS} from '../../../../src/entities/limits';
 import {OperationError} from '../../../../src/entities/OperationError';
 import type {StopOperationResult, StopReference} from '../../../../src/entities/operations/routeOperations';
 import type {PhotoInput} from '../../../../src/entities/Photo';
@@ -9,15 +11,13 @@ import {
     type OperationRequest,
     type RequestContext,
 } from '../../core/defineOperation';
+import {donationMessages} from '../../donations/donationMessages';
 import {getDonationReferences} from '../../donations/getDonationReferences';
 import {storePhoto} from '../../photos/storePhoto';
 import {getStopRecords, type StopRecord} from '../StopRecord';
 import {applyStopEntry} from './applyStopEntry';
 import {reportConflict} from './reportConflict';
 import type {StopEntry, StopEntryContext} from './StopEntry';
-
-// The app sends one entry for a stop, or two from two devices. The limit bounds what a former driver can store.
-const MAX_ENTRIES_PER_STOP = 5;
 
 interface StopSubmission extends Omit<StopEntry, 'photoUrl'> {
     routeId: string;
@@ -53,6 +53,19 @@ async function authorizeSubmission(context: RequestContext, {routeId, stops}: St
     return {context: {...context, user, organization}, records: [...new Set(records)]};
 }
 
+/** `previousDonations` are the states before the entry. One notification covers all that the entry delivered. */
+async function notifyStaffOfDeliveries(context: StopEntryContext, previousDonations: Donation[]): Promise<void> {
+    const donations = await Promise.all(
+        previousDonations
+            .filter(({status}) => status !== 'delivered')
+            .map(({id}) => context.documents.getExisting(context.collections.donations.doc(id))),
+    );
+    const [first, ...others] = donations.filter(({status}) => status === 'delivered');
+    if (first) {
+        context.notifyUsers(context.organization.staffIds, donationMessages.describeDelivery(first, ...others));
+    }
+}
+
 async function processSubmission(
     context: StopEntryContext,
     records: StopRecord[],
@@ -66,11 +79,12 @@ async function processSubmission(
         .filter(({entries}) => entries.some(entry => entry.hash === hash && entry.isConflict))
         .map(record => record.id);
     const newRecords = records.filter(({entries}) => !entries.some(entry => entry.hash === hash));
-    const donorIds = new Set<string>();
+    const previousDonations: Donation[] = [];
 
     for (const record of newRecords) {
-        if (record.entries.length >= MAX_ENTRIES_PER_STOP) {
-            throw new OperationError(`Entry limit exceeded: stopId=${record.id} maxCount=${MAX_ENTRIES_PER_STOP}`, {
+        // The app sends one entry for a stop, or two from two devices. This bounds what a former driver can store.
+        if (record.entries.length >= LIMITS.entriesPerStop) {
+            throw new OperationError(`Entry limit exceeded: stopId=${record.id} maxCount=${LIMITS.entriesPerStop}`, {
                 code: 'conflict',
                 userMessage: 'This stop has already been recorded.',
             });
@@ -81,8 +95,8 @@ async function processSubmission(
         if (donation === null) {
             reportConflict(context, record, entry);
             conflictStopIds.push(record.id);
-        } else if (donation.donorId !== null) {
-            donorIds.add(donation.donorId);
+        } else {
+            previousDonations.push(donation);
         }
         documents.set(getStopRecords(dependencies.firestore).doc(record.id), {
             ...record,
@@ -90,7 +104,9 @@ async function processSubmission(
         });
     }
 
+    await notifyStaffOfDeliveries(context, previousDonations);
     if (photo && photoUrl && newRecords.length > 0) {
+        const donorIds = new Set(previousDonations.flatMap(({donorId}) => donorId ?? []));
         const readers = {ownerId: user.id, orgId: organization.id, donorIds: [...donorIds]};
         storePhoto(context, photo, {...readers, id: photoUrl, kind: 'proof'});
     }
