@@ -92,7 +92,7 @@ export function createFakeAdapters() {
         localNotifications: createFakeLocalNotifications(),
         location: createFakeLocation(),
         map: {MapView: FakeMapView},
-        pushToken: {getToken: async () => 'fake-installation-id'},
+        pushToken: {getToken: async () => 'fake-installation-id', deleteToken: async () => {}},
         sharing: createFakeSharing(),
     } satisfies DeviceAdapters;
 }

@@ -32,3 +32,11 @@ test('recovers after a failed storage write', async () => {
 
     expect(await getToken()).toMatch(/^[0-9a-f-]{36}$/);
 });
+
+test('gives a new token after the old one is deleted', async () => {
+    const {getToken, deleteToken} = createInstallationPushToken();
+
+    const [oldToken, , newToken] = await Promise.all([getToken(), deleteToken(), getToken()]);
+
+    expect(newToken).not.toBe(oldToken);
+});

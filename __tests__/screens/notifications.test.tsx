@@ -101,6 +101,37 @@ describe('local notifications', () => {
         expect(service.listShownIds()).toEqual([]);
     });
 
+    test('four notifications that arrive at once are shown as one summary', async () => {
+        const service = startService();
+        await service.emitUnread([]);
+
+        await service.emitUnread([4, 3, 2, 1].map(createdAt => buildNotification(createdAt, {title: 'Claimed'})));
+
+        expect([...service.localNotifications.shown.values()]).toMatchObject([
+            {title: '4 new alerts', body: 'Claimed'},
+        ]);
+    });
+
+    test('a notification that is read leaves the device', async () => {
+        const service = startService();
+        await service.emitUnread([]);
+        await service.emitUnread([buildNotification(2), buildNotification(1)]);
+
+        await service.emitUnread([buildNotification(2)]);
+
+        expect([...service.localNotifications.shown.keys()]).toEqual(['notification2']);
+    });
+
+    test('the summary leaves the device once all notifications are read', async () => {
+        const service = startService();
+        await service.emitUnread([]);
+        await service.emitUnread([4, 3, 2, 1].map(createdAt => buildNotification(createdAt)));
+
+        await service.emitUnread([]);
+
+        expect(service.localNotifications.shown.size).toBe(0);
+    });
+
     test('a muted type is not shown', async () => {
         const service = startService(buildUser('donor', {preferences: {mutedNotificationTypes: ['expiring']}}));
         await service.emitUnread([]);
@@ -160,6 +191,18 @@ describe('taps', () => {
 });
 
 describe('push token', () => {
+    test.each([
+        ['signedOut', 1],
+        ['needsRole', 0],
+    ])('the status %s deletes it from the device %d times', (status, expectedCallCount) => {
+        const service = startService();
+        const deleteToken = jest.spyOn(service.pushToken, 'deleteToken');
+
+        service.session.setState({status});
+
+        expect(deleteToken).toHaveBeenCalledTimes(expectedCallCount);
+    });
+
     test('is not registered again after another device or a sign-out replaces it', async () => {
         const service = startService();
 

@@ -31,7 +31,7 @@ export function createAccountService(
         /** The E.164 number that receives the sign-in codes. It can differ from the profile's contact number. */
         getSignInPhone: () => auth.currentUser?.phoneNumber ?? null,
 
-        /** Offline, the push token stays on the server until the next account registers it. */
+        /** Offline, the push token stays on the server. `startNotifications` deletes it from the device in any case. */
         async signOut(): Promise<void> {
             if (!selectIsOffline(connection.getState())) {
                 await logFailure('clearPushToken', clearPushToken());

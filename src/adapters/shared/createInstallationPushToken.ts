@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import {createRandomId} from '../../utils/createRandomId';
+import {createTaskQueue} from '../../utils/createTaskQueue';
 import type {PushTokenAdapter} from '../PushTokenAdapter';
 
 const STORAGE_KEY = 'installationId';
@@ -17,14 +18,10 @@ async function loadInstallationId(): Promise<string> {
 
 /** With no push vendor, the token is a random installation id. */
 export function createInstallationPushToken(): PushTokenAdapter {
-    // Concurrent first calls share one load, so that they cannot create two ids.
-    let pendingLoad: Promise<string> | null = null;
+    // The calls run in order, so that two of them cannot create two ids or return a deleted one.
+    const enqueueTask = createTaskQueue();
     return {
-        getToken() {
-            pendingLoad ??= loadInstallationId().finally(() => {
-                pendingLoad = null;
-            });
-            return pendingLoad;
-        },
+        getToken: () => enqueueTask(loadInstallationId),
+        deleteToken: () => enqueueTask(() => AsyncStorage.removeItem(STORAGE_KEY)),
     };
 }

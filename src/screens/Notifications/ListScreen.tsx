@@ -10,7 +10,6 @@ import {DEVICE_TIME_ZONE, formatDayAndTime} from '../../domain/formatTime';
 import type {Notification} from '../../entities/Notification';
 import type {Role} from '../../entities/User';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
-import {useIsOffline} from '../../hooks/useIsOffline';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useNow} from '../../hooks/useNow';
 import {usePagedLiveQuery} from '../../hooks/usePagedLiveQuery';
@@ -39,7 +38,6 @@ export function ListScreen() {
     const navigation = useNavigation();
     const user = useCurrentUser();
     const now = useNow();
-    const isOffline = useIsOffline();
     const runWrite = useOnlineWrite();
     const {status, items, isLoadingMore, loadMore} = usePagedLiveQuery(maxCount =>
         buildNotificationsQuery(user.id, maxCount),
@@ -92,7 +90,7 @@ export function ListScreen() {
                         <QueryPlaceholder status={status} />
                     )
                 }
-                ListFooterComponent={isLoadingMore && !isOffline ? <Spinner label="Loading older alerts" /> : null}
+                ListFooterComponent={isLoadingMore ? <Spinner label="Loading older alerts" /> : null}
             />
         </Screen>
     );

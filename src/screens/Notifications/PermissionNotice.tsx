@@ -17,7 +17,7 @@ export function PermissionNotice() {
             message="Turn them on to hear about pickups as they happen."
             action={
                 status === 'denied'
-                    ? {label: 'Open settings', onPress: () => void links.openAppSettings()}
+                    ? {label: 'Open Settings', onPress: () => void links.openAppSettings()}
                     : {label: 'Turn on', onPress: () => void requestPermission()}
             }
         />

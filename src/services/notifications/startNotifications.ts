@@ -7,7 +7,7 @@ import {watchUnreadNotifications} from './watchUnreadNotifications';
 
 /** Runs the notification tasks while a user with a role is signed in, and clears the device's notifications after. */
 export function startNotifications(services: Services): void {
-    const {localNotifications, navigation} = services.adapters;
+    const {localNotifications, navigation, pushToken} = services.adapters;
     let stopFunctions: (() => void)[] = [];
 
     services.session.subscribe((session, previousSession) => {
@@ -27,6 +27,10 @@ export function startNotifications(services: Services): void {
             ];
         } else if (session.status !== 'loading') {
             void logFailure('cancelNotifications', localNotifications.cancelAll());
+        }
+        if (session.status === 'signedOut') {
+            // After an offline sign-out or a revoked session, the server still holds the token.
+            void logFailure('deletePushToken', pushToken.deleteToken());
         }
     });
 }
