@@ -1,6 +1,11 @@
 import {toEndMinute} from '../../src/domain/drafts/seriesDraft';
 import {formatWeekdays} from '../../src/domain/formatSchedule';
-import {buildOccurrence, findNextUnpostedOccurrence, listOccurrences} from '../../src/domain/seriesSchedule';
+import {
+    buildOccurrence,
+    findNextUnpostedOccurrence,
+    listOccurrences,
+    listUpcomingOccurrences,
+} from '../../src/domain/seriesSchedule';
 import {buildSeries} from '../../test/buildSeries';
 
 test.each([
@@ -36,4 +41,12 @@ test.each([
     [[1, 2, 3, 4, 5], 'Weekdays'],
 ])('formats the weekdays %j as "%s"', (weekdays, expectedText) => {
     expect(formatWeekdays(weekdays)).toBe(expectedText);
+});
+
+test('lists only the posted dates of a paused series as upcoming', () => {
+    const series = buildSeries({isPaused: true, postedDates: [{date: '2027-03-11', donationId: 'donation'}]});
+
+    const occurrences = listUpcomingOccurrences(series, Date.parse('2027-03-10T20:00-05:00'));
+
+    expect(occurrences.map(({date}) => date)).toEqual(['2027-03-11']);
 });

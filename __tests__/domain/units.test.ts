@@ -9,6 +9,10 @@ test('reads 38 °F back as 38 °F', () => {
     expect(formatTemperature(toCelsius(38, 'imperial'), 'imperial')).toBe('38 °F');
 });
 
+test('converts 39.2 °F to exactly 4 °C', () => {
+    expect(toCelsius(39.2, 'imperial')).toBe(4);
+});
+
 test('does not convert a count', () => {
     expect(formatQuantity(1, 'boxes', 'imperial')).toBe('1 box');
 });

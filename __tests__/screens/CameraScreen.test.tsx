@@ -11,26 +11,26 @@ function renderCamera(promptResponse = 'granted') {
     return {...renderScreen(<CameraScreen onPhoto={onPhoto} />, {services: {adapters}}), onPhoto};
 }
 
-async function pressButton(name) {
+async function pressButtonOnceEnabled(name) {
     const button = await screen.findByRole('button', {name, disabled: false});
     await act(async () => fireEvent.press(button));
 }
 
 test('a double tap on "Use photo" hands over one photo', async () => {
     const {onPhoto} = renderCamera();
-    await pressButton('Take photo');
+    await pressButtonOnceEnabled('Take photo');
 
-    await pressButton('Use photo');
-    await pressButton('Use photo');
+    await pressButtonOnceEnabled('Use photo');
+    await pressButtonOnceEnabled('Use photo');
 
     expect(onPhoto.mock.calls).toEqual([[FAKE_PHOTO_URI]]);
 });
 
 test('"Retake" discards the photo and returns to the shutter', async () => {
     const {onPhoto} = renderCamera();
-    await pressButton('Take photo');
+    await pressButtonOnceEnabled('Take photo');
 
-    await pressButton('Retake');
+    await pressButtonOnceEnabled('Retake');
 
     expect(await screen.findByRole('button', {name: 'Take photo'})).toBeOnTheScreen();
     expect(onPhoto).not.toHaveBeenCalled();
@@ -40,7 +40,7 @@ test('a denied permission links to Settings', async () => {
     const {adapters} = renderCamera('denied');
     const openAppSettings = jest.spyOn(adapters.links, 'openAppSettings');
 
-    await pressButton('Open Settings');
+    await pressButtonOnceEnabled('Open Settings');
 
     expect(openAppSettings).toHaveBeenCalled();
 });

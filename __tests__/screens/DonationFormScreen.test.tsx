@@ -6,6 +6,7 @@ import {DonationFormScreen} from '../../src/screens/Donor/DonationFormScreen';
 import {createTimeoutError} from '../../src/services/createOperationCaller';
 import {buildDonationContactQuery, buildDonationQuery} from '../../src/services/queries/documentQueries';
 import {buildAddress, buildDonation, buildUser} from '../../test/buildEntities';
+import {pressButton} from '../../test/interactions';
 import {renderScreen} from '../../test/renderScreen';
 
 jest.mock('../../src/services/compressPhoto', () => ({
@@ -30,7 +31,6 @@ function renderForm(props, overrides = {}, options = {}) {
 
 const renderCopy = (overrides?, options?) => renderForm({copyFromDonationId: 'donation'}, overrides, options);
 const renderEdit = (overrides?) => renderForm({donationId: 'donation'}, overrides);
-const pressButton = name => act(async () => fireEvent.press(screen.getByRole('button', {name})));
 const getTitleField = () => screen.getByLabelText('What are you giving?');
 
 function listInputs(callOperation, operation) {
@@ -75,6 +75,15 @@ test('a category does not replace a storage that the user chose', async () => {
     await pressButton('Post donation');
 
     expect(listInputs(callOperation, 'createDonation')[0].donation.storage).toBe('frozen');
+});
+
+test('a category does not replace a storage that was chosen for the saved donation', async () => {
+    const {callOperation} = renderEdit({category: 'prepared', storage: 'frozen'});
+
+    await selectOption('Category', 'bakery');
+    await pressButton('Save changes');
+
+    expect(listInputs(callOperation, 'updateDonation')[0].donation.storage).toBe('frozen');
 });
 
 test('a copy has a new id, the original address and no photos', async () => {
@@ -186,6 +195,19 @@ describe('photos', () => {
         expect(listInputs(callOperation, 'updateDonation')).toMatchObject([
             {donation: {title: 'Rye loaves', photoUrls: ['saved', 'new']}},
         ]);
+    });
+
+    test('a form that is discarded while saving waits for an upload posts nothing', async () => {
+        const {callOperation, navigation} = renderCopy();
+        let finishUpload;
+        callOperation.mockReturnValueOnce(new Promise(resolve => (finishUpload = resolve)));
+        await addPhoto(navigation);
+        await pressButton('Post donation');
+        screen.unmount();
+
+        await act(async () => finishUpload({photoId: 'new'}));
+
+        expect(listInputs(callOperation, 'createDonation')).toEqual([]);
     });
 
     test('a photo that keeps failing blocks the save until it is removed', async () => {

@@ -8,6 +8,7 @@ import {buildOrganizationQuery} from '../../src/services/queries/documentQueries
 import {buildDeliveryQuery, buildImpactTotalsQuery} from '../../src/services/queries/recordQueries';
 import {buildDelivery, buildReceiptIssuer} from '../../test/buildDelivery';
 import {buildOrganization, buildUser} from '../../test/buildEntities';
+import {pressButton} from '../../test/interactions';
 import {renderScreen} from '../../test/renderScreen';
 
 const organizationResult = [buildOrganizationQuery('org'), [buildOrganization()]];
@@ -18,10 +19,6 @@ function buildTotalsResult(ownerId, month = '2027-03') {
     return [buildImpactTotalsQuery(ownerId, '2026-04'), [{id: month, ownerId, month, categories}]];
 }
 
-function pressButton(name) {
-    return act(async () => fireEvent.press(screen.getByRole('button', {name})));
-}
-
 beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-03-15T12:00Z')));
 afterEach(() => jest.restoreAllMocks());
 
@@ -29,13 +26,13 @@ describe('Impact tab', () => {
     test('staff see the organization’s on-time share', () => {
         renderScreen(<SummaryScreen />, {user: buildUser('npo_member'), queries: [buildTotalsResult('org')]});
 
-        expect(screen.getByText('75%')).toBeTruthy();
+        expect(screen.getByText('75%')).toBeOnTheScreen();
     });
 
     test('a driver sees their own totals and no records', () => {
         renderScreen(<SummaryScreen />, {user: buildUser('driver'), queries: [buildTotalsResult('driver')]});
 
-        expect(screen.getByText('412 meals')).toBeTruthy();
+        expect(screen.getByText('412 meals')).toBeOnTheScreen();
         expect(screen.queryByText('Records')).toBeNull();
     });
 
@@ -43,14 +40,14 @@ describe('Impact tab', () => {
         const user = buildUser('donor', {preferences: {unitSystem: 'imperial', mutedNotificationTypes: []}});
         renderScreen(<SummaryScreen />, {user, queries: [buildTotalsResult('donor')]});
 
-        expect(screen.getByLabelText(/March 2027: 4 deliveries · 494 lb/)).toBeTruthy();
+        expect(screen.getByLabelText(/March 2027: 4 deliveries · 494 lb/)).toBeOnTheScreen();
     });
 });
 
 test('before the month’s first delivery, the Home card shows the last twelve months', () => {
     renderScreen(<ImpactSummaryCard />, {user: buildUser('donor'), queries: [buildTotalsResult('donor', '2027-02')]});
 
-    expect(screen.getByText('from 224 kg you gave in 12 months')).toBeTruthy();
+    expect(screen.getByText('from 224 kg you gave in 12 months')).toBeOnTheScreen();
 });
 
 describe('receipt', () => {
@@ -79,7 +76,7 @@ describe('receipt', () => {
 
         await pressButton('Retry');
 
-        expect(await screen.findByText(RECEIPT_STATEMENT)).toBeTruthy();
+        expect(await screen.findByText(RECEIPT_STATEMENT)).toBeOnTheScreen();
     });
 });
 
@@ -104,7 +101,7 @@ describe('export', () => {
 
         await pressButton('Export CSV');
 
-        expect(screen.getByText(/Nothing was delivered on these days/)).toBeTruthy();
+        expect(screen.getByText(/Nothing was delivered on these days/)).toBeOnTheScreen();
         expect(shareFile).not.toHaveBeenCalled();
     });
 
@@ -123,6 +120,6 @@ describe('export', () => {
 
         await pressButton('Export CSV');
 
-        expect(screen.getByText(/An export needs a connection/)).toBeTruthy();
+        expect(screen.getByText(/An export needs a connection/)).toBeOnTheScreen();
     });
 });

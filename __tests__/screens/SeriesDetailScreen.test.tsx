@@ -1,10 +1,11 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {SeriesDetailScreen} from '../../src/screens/Donor/SeriesDetailScreen';
 import {buildDonationQuery} from '../../src/services/queries/documentQueries';
 import {buildDonorActiveQuery} from '../../src/services/queries/donationQueries';
 import {buildDonorSeriesQuery} from '../../src/services/queries/seriesQueries';
 import {buildDonation, buildUser} from '../../test/buildEntities';
 import {buildSeries} from '../../test/buildSeries';
+import {pressButton} from '../../test/interactions';
 import {renderScreen} from '../../test/renderScreen';
 
 beforeEach(() => jest.useFakeTimers({now: Date.parse('2027-03-10T19:00-05:00')}));
@@ -23,8 +24,6 @@ function renderSeries(status) {
         ],
     });
 }
-
-const pressButton = name => act(async () => fireEvent.press(screen.getByRole('button', {name})));
 
 test('skips a date that is not posted without asking', async () => {
     const {callOperation} = renderSeries('open');

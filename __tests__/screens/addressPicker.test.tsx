@@ -90,6 +90,18 @@ test.each([
     expect(onSelect).toHaveBeenCalledWith(expect.objectContaining({...ENTRANCE, isExact}));
 });
 
+test('a late search result does not replace the device’s position', async () => {
+    const {adapters, callOperation} = renderPicker();
+    let finishSearch;
+    callOperation.mockReturnValueOnce(new Promise(resolve => (finishSearch = resolve)));
+    await searchAddress();
+    await pressButton('Use my current location');
+
+    await act(async () => finishSearch({candidates: [SPRINGFIELD]}));
+
+    expect(screen.getByTestId('map').props.pin.coordinate.lat).toBe(adapters.location.position.lat);
+});
+
 test('manual entry works after the location permission is denied', async () => {
     const {adapters} = renderPicker();
     jest.spyOn(adapters.location, 'requestPermission').mockResolvedValue('denied');

@@ -1,9 +1,11 @@
 import {act, screen} from '@testing-library/react-native';
 import {createStore} from 'zustand/vanilla';
+import {buildInviteMessage} from '../../src/domain/inviteText';
 import {createInvalidInputError} from '../../src/entities/OperationError';
 import {DonorSetupScreen} from '../../src/screens/Onboarding/DonorSetupScreen';
 import {JoinSetupScreen} from '../../src/screens/Onboarding/JoinSetupScreen';
 import {OrganizationSetupScreen} from '../../src/screens/Onboarding/OrganizationSetupScreen';
+import {RoleSetupScreen} from '../../src/screens/Onboarding/RoleSetupScreen';
 import {buildAddress, buildUser} from '../../test/buildEntities';
 import {enterText, pressButton} from '../../test/interactions';
 import {renderScreen} from '../../test/renderScreen';
@@ -102,4 +104,21 @@ test('a refused invite code is shown beside its field and kept', async () => {
 
     expect(screen.getByLabelText('Invite code')).toHaveProp('accessibilityHint', 'That invite code has expired.');
     expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('K7PM 3XWA');
+});
+
+test('a pasted invite message gives its code', async () => {
+    const {callOperation} = renderSetup(<JoinSetupScreen />, removedMember);
+    await enterText('Invite code', buildInviteMessage({id: 'K7PM3XWA', role: 'driver', expiresAt: 0}, 'Food Bank'));
+
+    await pressButton('Join team');
+
+    expect(callOperation.mock.lastCall[1].inviteCode).toBe('K7PM3XWA');
+});
+
+test('an account without a profile can be deleted', async () => {
+    const {navigation} = renderSetup(<RoleSetupScreen />);
+
+    await pressButton('Delete account');
+
+    expect(navigation.open).toHaveBeenCalledWith('Profile/DeleteAccount');
 });

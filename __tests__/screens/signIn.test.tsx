@@ -82,6 +82,16 @@ test('shows a refused code beside its field', async () => {
     expect(screen.getByLabelText('Code')).toHaveProp('accessibilityHint', 'That code has expired.');
 });
 
+test('a code that is pasted after a refused one replaces it', async () => {
+    const {callOperation} = await renderCodeStep();
+    callOperation.mockRejectedValueOnce(createInvalidInputError({code: 'That code isn’t right.'}));
+    await enterText('Code', '123456');
+
+    await enterText('Code', '123456' + '654321 is your Gleanway code. It works for 10 minutes.');
+
+    expect(callOperation.mock.lastCall[1].code).toBe('654321');
+});
+
 test('retries a Firebase Auth timeout without verifying the single-use code again', async () => {
     const {callOperation, account} = await renderCodeStep();
     account.signIn.mockRejectedValueOnce(createTimeoutError('signIn'));

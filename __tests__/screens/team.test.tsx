@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {DAY_MS} from '../../src/domain/durations';
+import {toCelsius} from '../../src/domain/units';
 import {listTimeZoneOptions} from '../../src/screens/Team/listTimeZoneOptions';
 import {MembersScreen} from '../../src/screens/Team/MembersScreen';
 import {OrganizationScreen} from '../../src/screens/Team/OrganizationScreen';
@@ -94,6 +95,18 @@ test('stores limits that were typed in °F as °C', async () => {
     await pressButton('Save');
 
     expect(callOperation.mock.lastCall[1].organization.temperatureLimits).toEqual({chilled: 5, frozen: -20});
+});
+
+test('keeps a limit that was not touched exactly', async () => {
+    const temperatureLimits = {chilled: toCelsius(40, 'imperial'), frozen: toCelsius(0, 'imperial')};
+    const {callOperation} = renderScreen(<OrganizationScreen />, {
+        user: buildUser('npo_admin'),
+        queries: [[buildOrganizationQuery('org'), [buildOrganization({temperatureLimits})]]],
+    });
+
+    await pressButton('Save');
+
+    expect(callOperation.mock.lastCall[1].organization.temperatureLimits).toEqual(temperatureLimits);
 });
 
 test('refuses a limit that is not a number', async () => {

@@ -1,5 +1,5 @@
 import type {Coordinates} from '../entities/Address';
-import type {ParsedPhoneNumber} from './parsePhoneNumber';
+import type {PhoneNumber} from '../entities/PhoneNumber';
 
 interface MapDestination extends Coordinates {
     text: string;
@@ -15,7 +15,7 @@ function encodeUrlText(text: string): string {
 }
 
 /** The comma makes the iOS and Android dialers pause before they send the extension. */
-export function buildPhoneUrl({e164, extension}: ParsedPhoneNumber): string {
+export function buildPhoneUrl({e164, extension}: PhoneNumber): string {
     const numberUrl = `tel:${encodeUrlText(e164).replace(/^%2B/, '+')}`;
     return extension ? `${numberUrl},${encodeUrlText(extension)}` : numberUrl;
 }

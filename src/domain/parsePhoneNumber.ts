@@ -1,10 +1,6 @@
 import {isSupportedCountry, parsePhoneNumberFromString, validatePhoneNumberLength} from 'libphonenumber-js';
+import type {PhoneNumber} from '../entities/PhoneNumber';
 import {normalizeNumericText} from './normalizeNumericText';
-
-export interface ParsedPhoneNumber {
-    e164: string;
-    extension?: string;
-}
 
 const MAX_TEXT_LENGTH = 100;
 const LEADING_LABEL = /^(?:[^\d+(:]*:|(?:(?:tel(?:ephone)?|ph(?:one)?|cell|mobile|office|call)[.# ]*)+) */i;
@@ -29,7 +25,7 @@ function buildParseOptions(countryCode: string) {
 }
 
 /** Parses one phone number. `countryCode` (ISO 3166-1 alpha-2) applies when the text has no international prefix. */
-export function parsePhoneNumber(text: string, countryCode: string): ParsedPhoneNumber | null {
+export function parsePhoneNumber(text: string, countryCode: string): PhoneNumber | null {
     if (text.length > MAX_TEXT_LENGTH) {
         return null;
     }
@@ -72,7 +68,7 @@ export function describePhoneNumberError(text: string, countryCode: string): str
 }
 
 /** Formats in national form for a reader in `countryCode`, and in international form otherwise. */
-export function formatPhoneNumber({e164, extension}: ParsedPhoneNumber, countryCode?: string): string {
+export function formatPhoneNumber({e164, extension}: PhoneNumber, countryCode?: string): string {
     const phoneNumber = parsePhoneNumberFromString(e164);
     const isDomestic = countryCode !== undefined && phoneNumber?.country === countryCode.toUpperCase();
     const numberText = phoneNumber?.format(isDomestic ? 'NATIONAL' : 'INTERNATIONAL') ?? e164;

@@ -15,6 +15,9 @@ export const POSTING_LEAD_MS = DAY_MS;
 /** A window ends at most this many days after its date. */
 const MAX_WINDOW_OVERHANG_DAYS = 1;
 
+const UPCOMING_WEEK_COUNT = 2;
+const MIN_UPCOMING_DATE_COUNT = 4;
+
 export type SeriesSchedule = Pick<
     DonationSeries,
     'weekdays' | 'startMinute' | 'endMinute' | 'bestBeforeOffsetMinutes' | 'address'
@@ -95,4 +98,14 @@ export function findNextUnpostedOccurrence(series: DonationSeries, now: EpochMs)
         1,
         occurrence => !excludedDates.includes(occurrence.date) && isPostable(occurrence, now),
     )[0];
+}
+
+/** The next dates that are posted, skipped or still to be posted. A paused series has only its posted ones. */
+export function listUpcomingOccurrences(series: DonationSeries, now: EpochMs): Occurrence[] {
+    const dateCount = Math.max(MIN_UPCOMING_DATE_COUNT, UPCOMING_WEEK_COUNT * series.weekdays.length);
+    return listOccurrences(series, now, dateCount).filter(
+        occurrence =>
+            series.postedDates.some(({date}) => date === occurrence.date) ||
+            (!series.isPaused && isPostable(occurrence, now)),
+    );
 }

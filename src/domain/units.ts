@@ -22,8 +22,9 @@ export function fromKilograms(weightKg: number, unitSystem: UnitSystem): number 
     return unitSystem === 'imperial' ? weightKg / KG_PER_POUND : weightKg;
 }
 
+/** Rounds off the floating-point error, so that 39.2 °F does not exceed a limit of 4 °C. */
 export function toCelsius(temperature: number, unitSystem: UnitSystem): number {
-    return unitSystem === 'imperial' ? ((temperature - 32) * 5) / 9 : temperature;
+    return unitSystem === 'imperial' ? Number((((temperature - 32) * 5) / 9).toFixed(9)) : temperature;
 }
 
 export function fromCelsius(temperatureC: number, unitSystem: UnitSystem): number {

@@ -46,7 +46,7 @@ export function createRecordService(firestore: Firestore) {
         {firstDate, lastDate, donorReference}: DeliveryFilter,
         {onProgress, signal}: ReadOptions = {},
     ): Promise<Delivery[]> {
-        const matches = query(
+        const deliveriesQuery = query(
             collection(firestore, 'deliveries'),
             buildReaderFilter(reader),
             ...(donorReference === undefined ? [] : [where('donorReference', '==', donorReference)]),
@@ -54,14 +54,14 @@ export function createRecordService(firestore: Firestore) {
             where('date', '<=', lastDate),
             orderBy('date'),
         );
-        const totalCount = onProgress ? (await awaitRead(getCountFromServer(matches))).data().count : 0;
+        const totalCount = onProgress ? (await awaitRead(getCountFromServer(deliveriesQuery))).data().count : 0;
 
         const deliveries: Delivery[] = [];
         let cursor: QueryDocumentSnapshot | undefined;
         do {
             onProgress?.({readCount: deliveries.length, totalCount: Math.max(totalCount, deliveries.length)});
-            const page = query(matches, ...(cursor ? [startAfter(cursor)] : []), limit(PAGE_SIZE));
-            const {docs} = await awaitRead(getDocsFromServer(page));
+            const pageQuery = query(deliveriesQuery, ...(cursor ? [startAfter(cursor)] : []), limit(PAGE_SIZE));
+            const {docs} = await awaitRead(getDocsFromServer(pageQuery));
             if (signal?.aborted) {
                 throw new Error(`Read was aborted: readCount=${deliveries.length}`);
             }

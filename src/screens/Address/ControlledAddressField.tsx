@@ -3,7 +3,7 @@ import {AddressField, type AddressFieldProps} from './AddressField';
 
 interface ControlledAddressFieldProps<Values extends FieldValues, Output> extends Pick<
     AddressFieldProps,
-    'label' | 'hint'
+    'label' | 'isLabelHidden' | 'hint'
 > {
     control: Control<Values, unknown, Output>;
     name: FieldPath<Values>;

@@ -1,18 +1,14 @@
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 import type {DevicePosition} from '../../adapters/LocationAdapter';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {useAdapters} from '../../hooks/useAdapters';
+import {useIsMounted} from '../../hooks/useIsMounted';
 
 export function CurrentLocationButton({onPosition}: {onPosition: (position: DevicePosition) => void}) {
     const {location, links} = useAdapters();
     const [status, setStatus] = useState<'idle' | 'pending' | 'denied' | 'unavailable'>('idle');
-    const isMounted = useRef(false);
-
-    useEffect(() => {
-        isMounted.current = true;
-        return () => void (isMounted.current = false);
-    }, []);
+    const isMounted = useIsMounted();
 
     async function requestPosition() {
         setStatus('pending');
@@ -24,7 +20,7 @@ export function CurrentLocationButton({onPosition}: {onPosition: (position: Devi
             const position = await location.getCurrentPosition();
             setStatus('idle');
             // A fix can take 15 s, and must not replace an address that the user has found in the meantime.
-            if (isMounted.current) {
+            if (isMounted()) {
                 onPosition(position);
             }
         } catch {
@@ -46,7 +42,7 @@ export function CurrentLocationButton({onPosition}: {onPosition: (position: Devi
                     tone="neutral"
                     icon="map-marker-off-outline"
                     message="Location is off for Gleanway. You can still enter the address yourself."
-                    action={{label: 'Open settings', onPress: () => void links.openAppSettings()}}
+                    action={{label: 'Open Settings', onPress: () => void links.openAppSettings()}}
                 />
             )}
             {status === 'unavailable' && (

@@ -5,6 +5,7 @@ import {FormScreen} from '../../components/FormScreen';
 import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import type {GeocodeCandidate} from '../../entities/Address';
+import {useIsMounted} from '../../hooks/useIsMounted';
 import {useOperation} from '../../hooks/useOperation';
 import {getDeviceCountryCode} from '../../utils/deviceLocale';
 import {ConnectionBanner} from '../shared/ConnectionBanner';
@@ -22,6 +23,7 @@ interface SearchStepProps {
 
 export function SearchStep({form, currentPin, onLocated}: SearchStepProps) {
     const geocode = useOperation('geocodeAddress');
+    const isMounted = useIsMounted();
     const [initialText] = useState(() => form.getValues('text').trim());
     const [candidates, setCandidates] = useState<GeocodeCandidate[]>([]);
 
@@ -39,7 +41,8 @@ export function SearchStep({form, currentPin, onLocated}: SearchStepProps) {
             return;
         }
         const outcome = await geocode.run({text, countryCode: getDeviceCountryCode()});
-        if (outcome.status !== 'succeeded' || text !== form.getValues('text').trim()) {
+        // During the request, the user can change the text or continue with the device's position.
+        if (outcome.status !== 'succeeded' || !isMounted() || text !== form.getValues('text').trim()) {
             return;
         }
         if (outcome.result.candidates.length > 1) {

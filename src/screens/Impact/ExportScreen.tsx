@@ -4,11 +4,11 @@ import {FormScreen} from '../../components/FormScreen';
 import {RadioCardGroup} from '../../components/RadioCardGroup';
 import {getMonthRange, toIsoMonth, type DateRange} from '../../domain/records/recordDates';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useToday} from '../../hooks/useToday';
 import {ConnectionBanner} from '../shared/ConnectionBanner';
 import {ExportProgress} from './export/ExportProgress';
 import {RangeFields} from './export/RangeFields';
 import {useCsvExport, type ExportKind} from './export/useCsvExport';
-import {useToday} from './useToday';
 
 function listKindOptions(partnerNoun: string) {
     return [

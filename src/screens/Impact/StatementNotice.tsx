@@ -1,26 +1,21 @@
 import {Notice} from '../../components/Notice';
-import {useConfirm} from '../../components/useConfirm';
 import {RECEIPT_STATEMENT} from '../../domain/records/buildReceipt';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
-import {useOperationWithToast} from '../shared/useOperationWithToast';
+import {useConfirmedOperation} from '../shared/useConfirmedOperation';
 
 /** Shown while the receipt statement is unconfirmed. The admin confirms it here. */
 export function StatementNotice() {
     const {role} = useCurrentUser();
-    const confirm = useConfirm();
-    const {run} = useOperationWithToast('confirmReceiptStatement');
-
-    async function confirmStatement() {
-        const isConfirmed = await confirm({
+    const {onPress} = useConfirmedOperation('confirmReceiptStatement', {
+        input: {},
+        confirmation: {
             title: 'Is this true for your organization?',
             message: `“${RECEIPT_STATEMENT}”\n\nIt will appear on every receipt, including those for earlier deliveries. You can’t undo this.`,
             confirmLabel: 'Yes, confirm',
             cancelLabel: 'Not now',
-        });
-        if (isConfirmed) {
-            await run({}, 'The statement is now on your receipts');
-        }
-    }
+        },
+        successMessage: 'The statement is now on your receipts',
+    });
 
     if (role === 'npo_admin') {
         return (
@@ -29,7 +24,7 @@ export function StatementNotice() {
                 icon="file-sign"
                 title="Complete your receipts"
                 message="Confirm once that donors get nothing in return, and every receipt will say so."
-                action={{label: 'Review statement', onPress: () => void confirmStatement()}}
+                action={{label: 'Review statement', onPress}}
             />
         );
     }

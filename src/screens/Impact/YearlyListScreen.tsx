@@ -14,12 +14,12 @@ import type {YearlyTotals} from '../../entities/ImpactTotals';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useOrganization} from '../../hooks/useOrganization';
+import {useToday} from '../../hooks/useToday';
 import {useNavigation} from '../../navigation/useNavigation';
 import {buildYearlyTotalsQuery} from '../../services/queries/recordQueries';
 import {screenStyles} from '../../styles/screenStyles';
 import {ConnectionBanner} from '../shared/ConnectionBanner';
 import {QueryPlaceholder} from '../shared/QueryPlaceholder';
-import {useToday} from './useToday';
 
 const PartnerRow = memo(function PartnerRow({totals}: {totals: YearlyTotals}) {
     const {role, preferences} = useCurrentUser();

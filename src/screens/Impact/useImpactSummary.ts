@@ -4,8 +4,8 @@ import {IMPACT_MONTH_COUNT, summarizeImpact, type ImpactPeriod} from '../../doma
 import {isStaffRole} from '../../entities/User';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
+import {useToday} from '../../hooks/useToday';
 import {buildImpactTotalsQuery} from '../../services/queries/recordQueries';
-import {useToday} from './useToday';
 
 /** Staff see their organization's totals; a donor or a driver sees their own. It reads one document for each month. */
 export function useImpactSummary(period: ImpactPeriod) {

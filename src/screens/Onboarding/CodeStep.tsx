@@ -4,7 +4,7 @@ import {FormScreen} from '../../components/FormScreen';
 import {Row} from '../../components/Row';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {TextField} from '../../components/TextField';
-import {normalizeNumericText} from '../../domain/normalizeNumericText';
+import {extractSignInCode} from '../../domain/extractSignInCode';
 import {LIMITS} from '../../entities/limits';
 import {ConnectionBanner} from '../shared/ConnectionBanner';
 import {formatPhoneText} from '../shared/phoneText';
@@ -29,7 +29,7 @@ export function CodeStep({phone, title, submitLabel, submitVariant, onVerified, 
     const codeError = error?.details.fieldErrors?.code;
 
     function changeCode(text: string) {
-        const digits = normalizeNumericText(text).replace(/\D/g, '').slice(0, LIMITS.signInCodeLength);
+        const digits = extractSignInCode(text, code);
         if (digits === code || isPending) {
             return;
         }

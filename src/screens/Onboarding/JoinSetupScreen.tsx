@@ -3,6 +3,7 @@ import {FormProvider, useForm} from 'react-hook-form';
 import {ControlledTextField} from '../../components/ControlledTextField';
 import {FormScreen} from '../../components/FormScreen';
 import {SectionHeader} from '../../components/SectionHeader';
+import {extractInviteCode} from '../../domain/inviteText';
 import {LIMITS} from '../../entities/limits';
 import {inviteCodeSchema} from '../../entities/operations/accountOperations';
 import {ProfileFields} from '../Profile/ProfileFields';
@@ -23,6 +24,13 @@ export function JoinSetupScreen() {
         errorPrefix: 'profile',
     });
 
+    function replacePastedMessage(text: string) {
+        const inviteCode = extractInviteCode(text);
+        if (inviteCode) {
+            form.setValue('inviteCode', inviteCode, {shouldValidate: true});
+        }
+    }
+
     return (
         <FormScreen banner={<ConnectionBanner />} submitLabel="Join team" {...submission}>
             <ControlledTextField
@@ -33,6 +41,7 @@ export function JoinSetupScreen() {
                 autoCapitalize="characters"
                 autoComplete="off"
                 autoCorrect={false}
+                onChangeText={replacePastedMessage}
                 inputStyle={codeStyles.input}
             />
             <SectionHeader title="About you" />

@@ -84,13 +84,7 @@ export function RoleSetupScreen() {
                 isLoading={signOut.isPending}
                 onPress={() => void signOut.confirmSignOut()}
             />
-            {removedMember && (
-                <Button
-                    label="Delete account"
-                    variant="destructiveText"
-                    onPress={() => open('Profile/DeleteAccount')}
-                />
-            )}
+            <Button label="Delete account" variant="secondaryText" onPress={() => open('Profile/DeleteAccount')} />
         </Screen>
     );
 }

@@ -11,7 +11,7 @@ export function useCodeVerification(phone: string, onVerified: (verification: Ve
     const {run} = useOperation('verifySignInCode');
     const [state, setState] = useState<{isPending: boolean; error?: OperationError}>({isPending: false});
     // A code is single use, so a retry after `onVerified` failed must reuse the token.
-    const accepted = useRef<{code: string; verification: Verification}>(null);
+    const lastVerified = useRef<{code: string; verification: Verification}>(null);
 
     async function verifyCode(codeText: string) {
         const {data: code, error: parseError} = signInCodeSchema.safeParse(codeText);
@@ -20,7 +20,7 @@ export function useCodeVerification(phone: string, onVerified: (verification: Ve
             return;
         }
         setState({isPending: true});
-        if (accepted.current?.code !== code) {
+        if (lastVerified.current?.code !== code) {
             const outcome = await run({phone, code});
             if (outcome.status === 'failed') {
                 setState({isPending: false, error: outcome.error});
@@ -28,9 +28,9 @@ export function useCodeVerification(phone: string, onVerified: (verification: Ve
             if (outcome.status !== 'succeeded') {
                 return;
             }
-            accepted.current = {code, verification: outcome.result};
+            lastVerified.current = {code, verification: outcome.result};
         }
-        await onVerified(accepted.current.verification).catch((error: OperationError) =>
+        await onVerified(lastVerified.current.verification).catch((error: OperationError) =>
             setState({isPending: false, error}),
         );
     }

@@ -8,7 +8,7 @@ import {useAppTheme} from '../../styles/theme';
 import {radius} from '../../styles/tokens';
 import {getPhotoId, type PhotoSource} from './PhotoSource';
 
-export const THUMBNAIL_SIZE = 78;
+const THUMBNAIL_SIZE = 78;
 
 interface PhotoThumbnailProps {
     photo: PhotoSource;

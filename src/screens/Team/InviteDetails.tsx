@@ -3,12 +3,12 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/useToast';
+import {buildInviteMessage, formatInviteCode, formatInviteExpiry} from '../../domain/inviteText';
 import type {Invite} from '../../entities/Organization';
 import {useAdapters} from '../../hooks/useAdapters';
 import {useNow} from '../../hooks/useNow';
 import {spacing} from '../../styles/tokens';
-import {buildInviteMessage, formatInviteCode, formatInviteExpiry} from './inviteText';
-import {useConfirmedOperation} from './useConfirmedOperation';
+import {useConfirmedOperation} from '../shared/useConfirmedOperation';
 
 interface InviteDetailsProps {
     invite: Invite;

@@ -3,7 +3,7 @@ import {Text} from '../../components/Text';
 import {ROLE_LABELS} from '../../domain/labels';
 import type {Member} from '../../entities/Organization';
 import {formatPhoneText} from '../shared/phoneText';
-import {useConfirmedOperation} from './useConfirmedOperation';
+import {useConfirmedOperation} from '../shared/useConfirmedOperation';
 
 export function MemberActions({member, onDone}: {member: Member; onDone: () => void}) {
     const {id: memberId, displayName, role, phone} = member;

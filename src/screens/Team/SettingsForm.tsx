@@ -29,7 +29,7 @@ export function SettingsForm({organization}: {organization: Organization}) {
     const {close} = useNavigation();
     const showToast = useToast();
     const form = useForm({
-        resolver: zodResolver(buildSettingsFormSchema(unitSystem)),
+        resolver: zodResolver(buildSettingsFormSchema(organization, unitSystem)),
         defaultValues: buildSettingsFormValues(organization, unitSystem),
     });
     const submission = useOperationForm(form, {

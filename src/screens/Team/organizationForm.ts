@@ -5,16 +5,21 @@ import {fromCelsius, toCelsius} from '../../domain/units';
 import {LIMITS} from '../../entities/limits';
 import {organizationInputSchema} from '../../entities/operations/accountOperations';
 import {organizationSettingsSchema} from '../../entities/operations/teamOperations';
-import type {Organization} from '../../entities/Organization';
+import type {Organization, TemperatureLimits} from '../../entities/Organization';
 import type {UnitSystem} from '../../entities/User';
 import {getDeviceLocale} from '../../utils/deviceLocale';
 import {profileFormSchema} from '../Profile/profileForm';
 import {formatPhoneText, phoneTextSchema} from '../shared/phoneText';
 
 /** Text that is no number becomes NaN, so the entity's number schema reports it with its own message. */
-const numberTextSchema = z.string().transform(text => parseDecimal(text, getDeviceLocale()) ?? NaN);
+function parseNumberText(text: string): number {
+    return parseDecimal(text, getDeviceLocale()) ?? NaN;
+}
 
-export const radiusTextSchema = numberTextSchema.pipe(organizationInputSchema.shape.serviceRadiusKm);
+export const radiusTextSchema = z
+    .string()
+    .transform(parseNumberText)
+    .pipe(organizationInputSchema.shape.serviceRadiusKm);
 
 // The names have a prefix because Role Setup combines these fields with the profile's in one form.
 export const organizationFormSchema = z.object({
@@ -44,14 +49,28 @@ export function toOrganizationInput(values: z.output<typeof organizationFormSche
     };
 }
 
-export function buildSettingsFormSchema(unitSystem: UnitSystem) {
+function formatLimitText(limitC: number, unitSystem: UnitSystem): string {
+    return formatNumberForInput(fromCelsius(limitC, unitSystem));
+}
+
+export function buildSettingsFormSchema(organization: Organization, unitSystem: UnitSystem) {
     const {timeZone, taxId, temperatureLimits} = organizationSettingsSchema.shape;
-    const celsiusSchema = numberTextSchema.transform(temperature => toCelsius(temperature, unitSystem));
+
+    function buildLimitSchema(storage: keyof TemperatureLimits) {
+        const savedLimitC = organization.temperatureLimits[storage];
+        const savedText = formatLimitText(savedLimitC, unitSystem);
+        // The prefilled text is rounded, so parsing it would change a limit that the admin did not touch.
+        return z
+            .string()
+            .transform(text => (text === savedText ? savedLimitC : toCelsius(parseNumberText(text), unitSystem)))
+            .pipe(temperatureLimits.shape[storage]);
+    }
+
     return organizationFormSchema.extend({
         timeZone,
         taxId,
-        chilledLimit: celsiusSchema.pipe(temperatureLimits.shape.chilled),
-        frozenLimit: celsiusSchema.pipe(temperatureLimits.shape.frozen),
+        chilledLimit: buildLimitSchema('chilled'),
+        frozenLimit: buildLimitSchema('frozen'),
     });
 }
 
@@ -61,7 +80,7 @@ export function buildSettingsFormValues(organization: Organization, unitSystem: 
         ...buildOrganizationFormValues(organization),
         timeZone,
         taxId,
-        chilledLimit: formatNumberForInput(fromCelsius(temperatureLimits.chilled, unitSystem)),
-        frozenLimit: formatNumberForInput(fromCelsius(temperatureLimits.frozen, unitSystem)),
+        chilledLimit: formatLimitText(temperatureLimits.chilled, unitSystem),
+        frozenLimit: formatLimitText(temperatureLimits.frozen, unitSystem),
     };
 }

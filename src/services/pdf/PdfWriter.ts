@@ -1,7 +1,7 @@
 import {rgb, type PDFDocument, type PDFPage} from 'pdf-lib';
 import type {PdfTypeface} from './PdfTypeface';
 
-export const PAGE_MARGIN = 54;
+const PAGE_MARGIN = 54;
 
 const LINE_HEIGHT_FACTOR = 1.4;
 const BOTTOM_MARGIN = 72;

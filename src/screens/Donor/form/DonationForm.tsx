@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {FormScreen} from '../../../components/FormScreen';
+import {ControlledAddressField} from '../../Address/ControlledAddressField';
 import {ConnectionBanner} from '../../shared/ConnectionBanner';
 import {DetailFields} from './DetailFields';
 import {FoodFields} from './FoodFields';
 import {PhotoFields} from './PhotoFields';
-import {PickupAddressField} from './PickupAddressField';
 import {useDonationForm, type DonationSource} from './useDonationForm';
 import {WindowFields} from './WindowFields';
 
@@ -31,7 +31,7 @@ export function DonationForm({source, lockMessage, secondaryAction}: DonationFor
                 secondaryAction={secondaryAction}>
                 <FoodFields />
                 <WindowFields />
-                <PickupAddressField />
+                <ControlledAddressField control={form.control} name="address" label="Pickup address" isLabelHidden />
                 <PhotoFields store={photoStore} isDisabled={isSubmitting} />
                 <DetailFields />
             </FormScreen>

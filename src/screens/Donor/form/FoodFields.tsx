@@ -20,9 +20,10 @@ const TILE_SIZE = 56;
 /** Title, category, amount and storage. Render it inside a `FormProvider` whose values include a `FoodDraft`. */
 export function FoodFields() {
     const {colors} = useAppTheme();
-    const {control, setValue} = useFormContext<FoodDraft>();
+    const {control, getValues, setValue} = useFormContext<FoodDraft>();
     const category = useWatch({control, name: 'category'});
-    const isStorageChosen = useRef(false);
+    // A prefilled storage that differs from its category's default was chosen in an earlier form.
+    const isStorageChosen = useRef(category !== null && getValues('storage') !== getDefaultStorage(category));
 
     function preselectStorage(selectedCategory: FoodCategory) {
         if (!isStorageChosen.current) {

@@ -6,6 +6,7 @@ import {createDonationDraft, parseDonationDraft, type DonationDraft} from '../..
 import type {Address} from '../../../entities/Address';
 import type {Donation, DonationInput} from '../../../entities/Donation';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {useIsMounted} from '../../../hooks/useIsMounted';
 import {useIsOffline} from '../../../hooks/useIsOffline';
 import {useOperation} from '../../../hooks/useOperation';
 import {useServices} from '../../../hooks/useServices';
@@ -34,6 +35,7 @@ export function useDonationForm(source?: DonationSource) {
     const {close} = useNavigation();
     const showToast = useToast();
     const isOffline = useIsOffline();
+    const isMounted = useIsMounted();
     const editedDonation = source?.isEdit ? source.donation : undefined;
     const savedPhotoIds = editedDonation?.photoUrls ?? [];
     const {run} = useOperation(editedDonation ? 'updateDonation' : 'createDonation');
@@ -45,7 +47,7 @@ export function useDonationForm(source?: DonationSource) {
     const [photoStore] = useState(() => createPhotoUploadStore(savedPhotoIds, compressPhoto, callOperation));
     const [submitError, setSubmitError] = useState<string | null>(null);
     // A ref, because a second tap can arrive before the next render, or while the saved form slides away.
-    const progress = useRef({isSaving: false, isSaved: false});
+    const saveState = useRef({isSaving: false, isSaved: false});
     const form = useForm<DonationDraft, unknown, DonationInput>({
         defaultValues,
         resolver: createDraftResolver(draft => parseDonationDraft(draft, context, Date.now())),
@@ -60,7 +62,7 @@ export function useDonationForm(source?: DonationSource) {
     async function saveDonation(donation: DonationInput) {
         const outcome = await run({donationId, donation});
         if (outcome.status === 'succeeded') {
-            progress.current.isSaved = true;
+            saveState.current.isSaved = true;
             close();
             showToast(editedDonation ? 'Changes saved' : 'Donation posted');
         } else if (outcome.status === 'failed') {
@@ -73,6 +75,10 @@ export function useDonationForm(source?: DonationSource) {
             return setSubmitError(OFFLINE_MESSAGE);
         }
         const photoUrls = await photoStore.getState().finishUploads();
+        if (!isMounted()) {
+            // The user discarded the form while the photos were uploading.
+            return;
+        }
         if (photoUrls === null) {
             return setSubmitError(PHOTO_FAILURE_MESSAGE);
         }
@@ -81,11 +87,11 @@ export function useDonationForm(source?: DonationSource) {
     }
 
     async function submitForm() {
-        if (!progress.current.isSaving && !progress.current.isSaved) {
-            progress.current.isSaving = true;
+        if (!saveState.current.isSaving && !saveState.current.isSaved) {
+            saveState.current.isSaving = true;
             setSubmitError(null);
             await form.handleSubmit(uploadAndSave)();
-            progress.current.isSaving = false;
+            saveState.current.isSaving = false;
         }
     }
 

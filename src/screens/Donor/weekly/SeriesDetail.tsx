@@ -3,7 +3,7 @@ import {Notice} from '../../../components/Notice';
 import {RowGroup} from '../../../components/RowGroup';
 import {Screen} from '../../../components/Screen';
 import {SectionHeader} from '../../../components/SectionHeader';
-import {isPostable, listOccurrences} from '../../../domain/seriesSchedule';
+import {listUpcomingOccurrences} from '../../../domain/seriesSchedule';
 import type {DonationSeries} from '../../../entities/DonationSeries';
 import {useNow} from '../../../hooks/useNow';
 import {useNavigation} from '../../../navigation/useNavigation';
@@ -12,28 +12,19 @@ import {OccurrenceRow} from './OccurrenceRow';
 import {SeriesCard} from './SeriesCard';
 import {useSeriesActions} from './useSeriesActions';
 
-const MIN_LISTED_DATE_COUNT = 4;
-const LISTED_WEEK_COUNT = 2;
-
 export function SeriesDetail({series}: {series: DonationSeries}) {
     const now = useNow();
     const {open} = useNavigation();
-    const {pauseSeries, resumeSeries, endSeries, isPausePending, isEndPending} = useSeriesActions(series);
-    const dateCount = Math.max(MIN_LISTED_DATE_COUNT, LISTED_WEEK_COUNT * series.weekdays.length);
-    const occurrences = listOccurrences(series, now, dateCount).filter(
-        occurrence =>
-            series.postedDates.some(({date}) => date === occurrence.date) ||
-            (!series.isPaused && isPostable(occurrence, now)),
-    );
+    const {pauseProps, resumeProps, endProps} = useSeriesActions(series, now);
+    const occurrences = listUpcomingOccurrences(series, now);
     const editAction = {
         label: 'Edit',
         icon: 'pencil-outline',
         onPress: () => open('Donor/SeriesForm', {seriesId: series.id}),
     } as const;
-    const pauseAction = series.isPaused
-        ? ({label: 'Resume', icon: 'play', onPress: () => void resumeSeries(), isLoading: isPausePending} as const)
-        : ({label: 'Pause', icon: 'pause', onPress: () => void pauseSeries(), isLoading: isPausePending} as const);
-    const [primaryAction, secondaryAction] = series.isPaused ? [pauseAction, editAction] : [editAction, pauseAction];
+    const [primaryAction, secondaryAction] = series.isPaused
+        ? [{label: 'Resume', icon: 'play', ...resumeProps} as const, editAction]
+        : [editAction, {label: 'Pause', icon: 'pause', ...pauseProps} as const];
 
     return (
         <Screen isScrollable banner={<ConnectionBanner />} footer={<Button {...primaryAction} />}>
@@ -52,12 +43,7 @@ export function SeriesDetail({series}: {series: DonationSeries}) {
                 </>
             )}
             <Button {...secondaryAction} variant="tonal" />
-            <Button
-                label="End weekly donation"
-                variant="destructiveText"
-                isLoading={isEndPending}
-                onPress={() => void endSeries()}
-            />
+            <Button label="End weekly donation" variant="destructiveText" {...endProps} />
         </Screen>
     );
 }

@@ -9,12 +9,12 @@ import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useNavigation} from '../../../navigation/useNavigation';
 import {createRandomId} from '../../../utils/createRandomId';
 import {getDeviceLocale} from '../../../utils/deviceLocale';
+import {ControlledAddressField} from '../../Address/ControlledAddressField';
 import {ConnectionBanner} from '../../shared/ConnectionBanner';
 import {useOperationForm} from '../../shared/useOperationForm';
 import {createDraftResolver} from '../form/createDraftResolver';
 import {DetailFields} from '../form/DetailFields';
 import {FoodFields} from '../form/FoodFields';
-import {PickupAddressField} from '../form/PickupAddressField';
 import {ScheduleFields} from './ScheduleFields';
 
 export function SeriesForm({series}: {series?: DonationSeries}) {
@@ -49,7 +49,7 @@ export function SeriesForm({series}: {series?: DonationSeries}) {
                 )}
                 <FoodFields />
                 <ScheduleFields isNewSeries={!series} />
-                <PickupAddressField />
+                <ControlledAddressField control={form.control} name="address" label="Pickup address" isLabelHidden />
                 <DetailFields />
             </FormScreen>
         </FormProvider>

@@ -1,55 +1,48 @@
-import {useConfirm} from '../../../components/useConfirm';
 import type {DonationSeries} from '../../../entities/DonationSeries';
+import type {EpochMs} from '../../../entities/fields';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useNavigation} from '../../../navigation/useNavigation';
 import {buildDonorActiveQuery} from '../../../services/queries/donationQueries';
+import {useConfirmedOperation} from '../../shared/useConfirmedOperation';
 import {useOperationWithToast} from '../../shared/useOperationWithToast';
 import {describePostedDates} from './describePostedDates';
 
-export function useSeriesActions({id: seriesId, donorId}: DonationSeries) {
-    const confirm = useConfirm();
+/** The props of the Pause, Resume and End buttons. */
+export function useSeriesActions({id: seriesId, donorId}: DonationSeries, now: EpochMs) {
     const {close} = useNavigation();
-    const pauseOperation = useOperationWithToast('setSeriesPaused');
-    const endOperation = useOperationWithToast('endSeries');
     const {items: activeDonations = []} = useLiveQuery(buildDonorActiveQuery(donorId));
+    const postedDonations = activeDonations
+        .filter(donation => donation.seriesId === seriesId)
+        .sort((first, second) => first.windowStart - second.windowStart);
+    const buildMessage = (summary: string) => [summary, ...describePostedDates(postedDonations, now)].join('\n\n');
 
-    function buildMessage(summary: string): string {
-        const donations = activeDonations
-            .filter(donation => donation.seriesId === seriesId)
-            .sort((first, second) => first.windowStart - second.windowStart);
-        return [summary, ...describePostedDates(donations, Date.now())].join('\n\n');
-    }
-
-    async function pauseSeries() {
-        const isConfirmed = await confirm({
+    const pauseProps = useConfirmedOperation('setSeriesPaused', {
+        input: {seriesId, isPaused: true},
+        confirmation: {
             title: 'Pause this weekly donation?',
             message: buildMessage('Nothing new is posted until you resume.'),
             confirmLabel: 'Pause',
             cancelLabel: 'Keep it going',
-        });
-        if (isConfirmed) {
-            await pauseOperation.run({seriesId, isPaused: true}, 'Weekly donation paused');
-        }
-    }
-
-    async function endSeries() {
-        const isConfirmed = await confirm({
+        },
+        successMessage: 'Weekly donation paused',
+    });
+    const endProps = useConfirmedOperation('endSeries', {
+        input: {seriesId},
+        confirmation: {
             title: 'End this weekly donation?',
             message: buildMessage('It won’t be posted again. Past donations stay in your list.'),
             confirmLabel: 'End it',
             cancelLabel: 'Keep it',
             isDestructive: true,
-        });
-        if (isConfirmed && (await endOperation.run({seriesId}, 'Weekly donation ended'))) {
-            close();
-        }
-    }
-
-    return {
-        pauseSeries,
-        resumeSeries: () => pauseOperation.run({seriesId, isPaused: false}, 'Weekly donation resumed'),
-        endSeries,
-        isPausePending: pauseOperation.isPending,
-        isEndPending: endOperation.isPending,
+        },
+        successMessage: 'Weekly donation ended',
+        onSuccess: close,
+    });
+    const resumeOperation = useOperationWithToast('setSeriesPaused');
+    const resumeProps = {
+        isLoading: resumeOperation.isPending,
+        onPress: () => void resumeOperation.run({seriesId, isPaused: false}, 'Weekly donation resumed'),
     };
+
+    return {pauseProps, resumeProps, endProps};
 }

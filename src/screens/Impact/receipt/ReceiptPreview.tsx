@@ -12,9 +12,9 @@ import {radius, spacing} from '../../../styles/tokens';
 import {StatementNotice} from '../StatementNotice';
 
 /** The header, the rows and the footer of the list each draw their part of one card. */
-function usePaperStyle() {
+function useCardPartStyle() {
     const {colors} = useAppTheme();
-    return [styles.paper, {backgroundColor: colors.surface, borderColor: colors.divider}];
+    return [styles.cardPart, {backgroundColor: colors.surface, borderColor: colors.divider}];
 }
 
 function Party({role, name, details}: ReceiptParty) {
@@ -33,7 +33,7 @@ function Party({role, name, details}: ReceiptParty) {
 
 const FoodRow = memo(function FoodRow({date, title, detail, weight}: ReceiptRow) {
     return (
-        <View style={usePaperStyle()}>
+        <View style={useCardPartStyle()}>
             <Divider />
             <View accessible style={styles.entry}>
                 <Row style={styles.amountLine}>
@@ -50,12 +50,12 @@ const FoodRow = memo(function FoodRow({date, title, detail, weight}: ReceiptRow)
 
 export function ReceiptPreview({receipt}: {receipt: Receipt}) {
     const {title, subtitle, parties, rows, total, statement, footnote} = receipt;
-    const paperStyle = usePaperStyle();
+    const cardPartStyle = useCardPartStyle();
 
     const header = (
         <Stack>
             {statement === null && <StatementNotice />}
-            <Stack gap="lg" style={[paperStyle, styles.top]}>
+            <Stack gap="lg" style={[cardPartStyle, styles.top]}>
                 <Row>
                     <View style={screenStyles.fill}>
                         <Text role="heading" variant="headline" tone="primary">
@@ -74,7 +74,7 @@ export function ReceiptPreview({receipt}: {receipt: Receipt}) {
         </Stack>
     );
     const footer = (
-        <Stack gap="sm" style={[paperStyle, styles.bottom]}>
+        <Stack gap="sm" style={[cardPartStyle, styles.bottom]}>
             <View>
                 <Divider />
                 <Row accessible style={[styles.entry, styles.amountLine]}>
@@ -106,7 +106,7 @@ export function ReceiptPreview({receipt}: {receipt: Receipt}) {
 
 const styles = StyleSheet.create({
     list: {gap: 0},
-    paper: {paddingHorizontal: spacing.lg, borderLeftWidth: 1, borderRightWidth: 1},
+    cardPart: {paddingHorizontal: spacing.lg, borderLeftWidth: 1, borderRightWidth: 1},
     top: {
         paddingVertical: spacing.lg,
         borderTopWidth: 1,

@@ -4,8 +4,8 @@ import {toReceiptIssuer, type Delivery} from '../../../entities/Delivery';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useOrganization} from '../../../hooks/useOrganization';
 import {useServices} from '../../../hooks/useServices';
+import {useToday} from '../../../hooks/useToday';
 import {createRandomId} from '../../../utils/createRandomId';
-import {useToday} from '../useToday';
 import {useServerRead} from './useServerRead';
 
 /** Combines `deliveries` with their organization's current details: live for staff, and from the server for a donor. */

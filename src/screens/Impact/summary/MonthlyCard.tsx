@@ -16,7 +16,7 @@ const WEIGHT_CAPTIONS = {metric: 'Kilograms', imperial: 'Pounds'};
 
 export function MonthlyCard({months}: {months: MonthImpact[]}) {
     const {unitSystem} = useCurrentUser().preferences;
-    const [hasFigures, setHasFigures] = useState(false);
+    const [isExpanded, setIsExpanded] = useState(false);
     const hasWeight = months.some(({weightKg}) => weightKg > 0);
     const caption = hasWeight ? WEIGHT_CAPTIONS[unitSystem] : 'Deliveries';
     const bars = months.map(({month, weightKg, deliveryCount, isInPeriod}) => ({
@@ -36,13 +36,13 @@ export function MonthlyCard({months}: {months: MonthImpact[]}) {
             <TitleRow title="Month by month" variant="cardTitle" trailing={caption} />
             <BarChart bars={bars} accessibilityLabel={`Bar chart of the last 12 months. ${description}`} />
             <Button
-                label={hasFigures ? 'Hide figures' : 'Show figures'}
-                icon={hasFigures ? 'chevron-up' : 'chevron-down'}
+                label={isExpanded ? 'Hide figures' : 'Show figures'}
+                icon={isExpanded ? 'chevron-up' : 'chevron-down'}
                 variant="text"
                 isCompact
-                onPress={() => setHasFigures(!hasFigures)}
+                onPress={() => setIsExpanded(!isExpanded)}
             />
-            {hasFigures &&
+            {isExpanded &&
                 figures.map(({month, text}) => (
                     <View key={month} accessible style={styles.figure}>
                         <Text variant="bodyStrong">{month}</Text>

@@ -1,12 +1,12 @@
 import {useConfirm} from '../../components/useConfirm';
 import type {OperationInput, OperationName} from '../../entities/operations/operations';
-import {useOperationWithToast} from '../shared/useOperationWithToast';
+import {useOperationWithToast} from './useOperationWithToast';
 
 interface ConfirmedOperationOptions<Name extends OperationName> {
     input: OperationInput<Name>;
     confirmation: Parameters<ReturnType<typeof useConfirm>>[0];
     successMessage: string;
-    onSuccess: () => void;
+    onSuccess?: () => void;
 }
 
 /** Returns the props of a button that asks, runs `operation`, and reports the outcome in a toast. */
@@ -19,7 +19,7 @@ export function useConfirmedOperation<Name extends OperationName>(
 
     async function confirmAndRun() {
         if ((await confirm(confirmation)) && (await run(input, successMessage))) {
-            onSuccess();
+            onSuccess?.();
         }
     }
 

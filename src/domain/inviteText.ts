@@ -1,7 +1,7 @@
 import {DateTime} from 'luxon';
-import {DEVICE_TIME_ZONE, formatDayAndTime} from '../../domain/formatTime';
-import type {EpochMs} from '../../entities/fields';
-import type {Invite} from '../../entities/Organization';
+import type {EpochMs} from '../entities/fields';
+import type {Invite} from '../entities/Organization';
+import {DEVICE_TIME_ZONE, formatDayAndTime} from './formatTime';
 
 /** "ABCD EFGH" */
 export function formatInviteCode({id}: Invite): string {
@@ -20,4 +20,9 @@ export function buildInviteMessage(invite: Invite, organizationName: string): st
         `Join ${organizationName} on Gleanway as ${roleText}. Create an account in the app, choose “Join a team” ` +
         `and enter the code ${formatInviteCode(invite)}. It works once and expires on ${lastDay}.`
     );
+}
+
+/** The code in a text from `buildInviteMessage`. Messaging apps copy a whole message more readily than a part. */
+export function extractInviteCode(message: string): string | undefined {
+    return /enter the code (\w+ \w+)/.exec(message)?.[1];
 }
