@@ -1,8 +1,9 @@
-import type {Transaction} from 'firebase-admin/firestore';
+import {GrpcStatus, type Transaction} from 'firebase-admin/firestore';
 import type {EpochMs} from '../../../src/entities/fields';
 import type {Notification} from '../../../src/entities/Notification';
 import {getCollections, type Collections} from './collections';
 import type {Dependencies} from './Dependencies';
+import {isContentionError} from './isContentionError';
 import {sendPushMessages} from './sendPushMessages';
 import {UnitOfWork} from './UnitOfWork';
 
@@ -18,6 +19,11 @@ export interface TransactionContext {
     now: EpochMs;
     /** Stores a notification for each distinct non-null id, and pushes it after the commit. */
     notifyUsers(userIds: readonly (string | null)[], content: NotificationContent): void;
+}
+
+/** The SDK retries ABORTED, but not the INVALID_ARGUMENT of a read that found its transaction closed. */
+function rethrowContentionAsAborted(error: unknown): never {
+    throw isContentionError(error) ? Object.assign(new Error(String(error)), {code: GrpcStatus.ABORTED}) : error;
 }
 
 /** Runs `applyChanges` in one Firestore transaction. It runs again after contention, so it has no other side effect. */
@@ -46,7 +52,10 @@ export async function runTransaction<Result>(
         return {result, notifications};
     }
 
-    const committed = await dependencies.firestore.runTransaction(runAttempt, {maxAttempts: MAX_ATTEMPTS});
+    const committed = await dependencies.firestore.runTransaction(
+        transaction => runAttempt(transaction).catch(rethrowContentionAsAborted),
+        {maxAttempts: MAX_ATTEMPTS},
+    );
     await sendPushMessages(dependencies, committed.notifications);
     return committed.result;
 }
