@@ -37,8 +37,6 @@ const RULES = {
     deliver: {relation: 'driver', from: ['picked_up'], to: 'delivered', when: donation => !hasFailedDropoff(donation)},
     failDropoff: {relation: 'driver', from: ['picked_up'], when: donation => !hasFailedDropoff(donation)},
     expire: {relation: 'system', from: ['open'], to: 'expired'},
-    // Only for a closed organization, which has no staff left to confirm receipt.
-    cancelUndelivered: {relation: 'system', from: ['picked_up'], to: 'cancelled'},
 } satisfies Record<string, ActionRule>;
 
 export type DonationAction = keyof typeof RULES;

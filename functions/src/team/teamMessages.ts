@@ -1,7 +1,7 @@
 import type {Donation} from '../../../src/entities/Donation';
 import type {Organization} from '../../../src/entities/Organization';
 import type {NotificationContent} from '../core/runTransaction';
-import {buildMessage, getOrganizationName, quoteTitle, summarizeDonations} from '../donations/buildMessage';
+import {summarizeDonations} from '../donations/buildMessage';
 
 // No text names a person, so that a deleted account leaves no name in other users' notifications.
 export const teamMessages = {
@@ -25,11 +25,6 @@ export const teamMessages = {
         const {donationId, subject} = summarizeDonations(donations);
         const body = `A driver left the team with ${subject} still on board. Confirm receipt once the food arrives.`;
         return {donationId, type: 'needs_attention', title: 'Food still on board', body};
-    },
-
-    describeUnconfirmedDelivery(donation: Donation): NotificationContent {
-        const body = `${getOrganizationName(donation)} left Gleanway without confirming that ${quoteTitle(donation)} arrived, so the donation is closed.`;
-        return buildMessage(donation, 'plan_changed', 'Delivery not confirmed', body);
     },
 
     describeDayOffConflict(dateText: string, donations: readonly Donation[]): NotificationContent {

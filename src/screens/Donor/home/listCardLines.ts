@@ -24,11 +24,8 @@ function describeProgress(donation: Donation, now: EpochMs): DonationCardLine[] 
             return [{icon: 'truck-outline', text: `On its way to ${organizationName}`}];
         case 'delivered':
             return [organizationLine];
-        case 'cancelled': {
-            // A donor cannot cancel after the pickup, so the server did.
-            const text = donation.pickedUpAt === null ? 'You cancelled it' : 'Delivery wasn’t confirmed';
-            return [{icon: 'close-circle-outline', text}];
-        }
+        case 'cancelled':
+            return [{icon: 'close-circle-outline', text: 'You cancelled it'}];
         case 'expired':
             return [{icon: 'timer-sand-complete', text: 'Not claimed in time'}];
     }
