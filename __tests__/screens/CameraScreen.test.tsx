@@ -36,6 +36,15 @@ test('"Retake" discards the photo and returns to the shutter', async () => {
     expect(onPhoto).not.toHaveBeenCalled();
 });
 
+test('the back button returns from the review to the shutter', async () => {
+    const {pressBack} = renderCamera();
+    await pressButtonOnceEnabled('Take photo');
+
+    await pressBack();
+
+    expect(await screen.findByRole('button', {name: 'Take photo'})).toBeOnTheScreen();
+});
+
 test('a denied permission links to Settings', async () => {
     const {adapters} = renderCamera('denied');
     const openAppSettings = jest.spyOn(adapters.links, 'openAppSettings');

@@ -18,16 +18,16 @@ function renderSetup(element, user = null) {
     return renderScreen(element, {services: {session, account: {getSignInPhone: () => SIGN_IN_PHONE}}});
 }
 
-async function addAddress(navigation, label) {
-    await pressButton(`Add ${label}`);
+async function selectAddress(navigation, buttonName, address = buildAddress()) {
+    await pressButton(buttonName);
     const [, {onSelect}] = navigation.open.mock.lastCall;
-    await act(async () => onSelect(buildAddress()));
+    await act(async () => onSelect(address));
 }
 
 test('a donor defaults to a home with the sign-in number', async () => {
     const {callOperation, navigation} = renderSetup(<DonorSetupScreen />);
     await enterText('Your name', 'Sam');
-    await addAddress(navigation, 'pickup address');
+    await selectAddress(navigation, 'Add pickup address');
 
     await pressButton('Start donating');
 
@@ -51,7 +51,7 @@ test('an organization defaults to 15 km, and its address becomes the admin’s',
     const {callOperation, navigation} = renderSetup(<OrganizationSetupScreen />);
     await enterText('Organization name', 'Riverside Pantry');
     await enterText('Organization phone', '412 555 0100');
-    await addAddress(navigation, 'organization address');
+    await selectAddress(navigation, 'Add organization address');
     await enterText('Your name', 'Ada');
 
     await pressButton('Create organization');
@@ -61,6 +61,24 @@ test('an organization defaults to 15 km, and its address becomes the admin’s',
         organization: {serviceRadiusKm: 15, address},
         profile: {address},
     });
+});
+
+test('correcting the organization’s address corrects the admin’s copy', async () => {
+    const {navigation} = renderSetup(<OrganizationSetupScreen />);
+    await selectAddress(navigation, 'Add organization address');
+
+    await selectAddress(navigation, /^Change organization address/, buildAddress({text: '9 Dock Road'}));
+
+    expect(screen.getByRole('button', {name: 'Change your address, 9 Dock Road'})).toBeOnTheScreen();
+});
+
+test('an address that the admin entered is not replaced by the organization’s', async () => {
+    const {navigation} = renderSetup(<OrganizationSetupScreen />);
+    await selectAddress(navigation, 'Add your address', buildAddress({text: '4 Elm Street'}));
+
+    await selectAddress(navigation, 'Add organization address');
+
+    expect(screen.getByRole('button', {name: 'Change your address, 4 Elm Street'})).toBeOnTheScreen();
 });
 
 test('the radius has a caption in miles', async () => {

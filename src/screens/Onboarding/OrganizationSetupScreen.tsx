@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {useRef} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {FormScreen} from '../../components/FormScreen';
 import {SectionHeader} from '../../components/SectionHeader';
@@ -19,6 +20,7 @@ export function OrganizationSetupScreen() {
         resolver: zodResolver(setupFormSchema),
         defaultValues: {...buildOrganizationFormValues(), ...profileValues},
     });
+    const prefilledText = useRef<string>(undefined);
     const submission = useOperationForm(form, {
         operation: 'registerOrganization',
         buildInput: ({displayName, phone, address, ...organizationValues}) => ({
@@ -29,8 +31,10 @@ export function OrganizationSetupScreen() {
         errorPrefix: 'profile',
     });
 
+    /** The admin's address follows the organization's until the admin enters another. */
     function prefillProfileAddress(address: Address) {
-        if (!form.getValues('address')) {
+        if (form.getValues('address')?.text === prefilledText.current) {
+            prefilledText.current = address.text;
             form.setValue('address', address, {shouldValidate: true});
         }
     }

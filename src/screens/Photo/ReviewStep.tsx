@@ -1,6 +1,7 @@
 import {Image} from 'expo-image';
 import {useRef} from 'react';
 import {Button} from '../../components/Button';
+import {useCloseGuard} from '../../navigation/useCloseGuard';
 import {useNavigation} from '../../navigation/useNavigation';
 import {screenStyles} from '../../styles/screenStyles';
 import {MediaScreen} from './MediaScreen';
@@ -14,6 +15,8 @@ interface ReviewStepProps {
 export function ReviewStep({uri, onRetake, onAccept}: ReviewStepProps) {
     const {close} = useNavigation();
     const isAccepted = useRef(false);
+    // Android's back button returns to the viewfinder. The close button calls `close`, which bypasses the guard.
+    useCloseGuard(true, onRetake);
 
     function acceptPhoto() {
         // The button can be pressed again while the modal slides away.
