@@ -117,6 +117,8 @@ async function processSubmission(
 export function submitStopEntry(request: OperationRequest, submission: StopSubmission): Promise<StopOperationResult> {
     const {firestore} = request.dependencies;
     const collections = getCollections(firestore);
+    // A route id begins with its organization's id. Only the prefetch trusts that, to save a round trip.
+    const [likelyOrgId] = submission.routeId.split('_');
     return runRequestTransaction(
         request,
         async requestContext => {
@@ -125,6 +127,7 @@ export function submitStopEntry(request: OperationRequest, submission: StopSubmi
         },
         [
             collections.routes.doc(submission.routeId),
+            ...(likelyOrgId ? [collections.organizations.doc(likelyOrgId)] : []),
             ...submission.stops.flatMap(stop => [
                 getStopRecords(firestore).doc(stop.stopId),
                 ...getDonationReferences(collections, stop),
