@@ -3,7 +3,10 @@ import {setDynamicLoadingEnabled} from '@react-native-vector-icons/common';
 import {AppRegistry} from 'react-native';
 import type {NavigationAdapter} from '../../src/adapters/NavigationAdapter';
 import {createNavigationStandIn} from '../standIns/navigation/createNavigationStandIn';
+import {STAND_IN_KEYS} from '../standIns/standInKeys';
+import {addScreenControls} from './addScreenControls';
 import {bindBrowserBack} from './bindBrowserBack';
+import {emulateFontScale} from './emulateFontScale';
 
 /** Prepares the page and renders the navigation stand-in into it. */
 export async function mountPreview(): Promise<NavigationAdapter> {
@@ -14,9 +17,14 @@ export async function mountPreview(): Promise<NavigationAdapter> {
     setDynamicLoadingEnabled(false);
     await Promise.all([...document.fonts].map(font => font.load()));
 
+    const fontScale = localStorage.getItem(STAND_IN_KEYS.fontScale);
+    if (fontScale) {
+        emulateFontScale(Number(fontScale));
+    }
+
     const {navigation, NavigationView, handleBack} = createNavigationStandIn();
     bindBrowserBack(handleBack);
     AppRegistry.registerComponent('Gleanway', () => NavigationView);
     AppRegistry.runApplication('Gleanway', {rootTag: document.getElementById('root')});
-    return navigation;
+    return addScreenControls(navigation);
 }

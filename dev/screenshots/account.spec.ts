@@ -1,7 +1,8 @@
-import {expect, getVisibleText, selectTab, test} from '../../test/acceptance/fixtures';
+import {expect, getVisibleText, selectTab} from '../../test/acceptance/fixtures';
 import {setOffline} from '../../test/acceptance/network';
 import {clickButton, confirmDialog, openTeam} from '../../test/acceptance/signUp';
 import {captureScreen} from './captureScreen';
+import {test} from './fixtures';
 
 const LONG_NAME = 'María Guadalupe Fernández-Okonkwo de la Cruz';
 

@@ -1,12 +1,13 @@
 import {HOUR_MS} from '../../src/domain/durations';
 import {ALLERGENS} from '../../src/entities/Donation';
-import {expect, getVisibleText, test} from '../../test/acceptance/fixtures';
+import {expect, getVisibleText} from '../../test/acceptance/fixtures';
 import {setOffline} from '../../test/acceptance/network';
 import {openDonation} from '../../test/acceptance/openDonation';
 import {clickButton} from '../../test/acceptance/signUp';
 import {createDonationSteps} from '../seed/createDonationSteps';
 import {sampleFoods} from '../seed/sampleFoods';
 import {captureScreen} from './captureScreen';
+import {test} from './fixtures';
 
 test('detail for the donor', async ({town, openApp}) => {
     const donor = await town.createDonor({displayName: 'Juniper Kitchen'});
@@ -58,7 +59,7 @@ test('detail for the staff and the driver', async ({town, openApp}) => {
 
     await claimAndAssign(organization.admin, driver, donationId);
     await donor.call('requestCancellation', {donationId, note: 'The guests took more home than we expected.'});
-    await page.getByRole('button', {name: 'Keep the pickup'}).scrollIntoViewIfNeeded();
+    await page.getByRole('button', {name: 'Keep pickup'}).scrollIntoViewIfNeeded();
     await captureScreen(page, 'detail-staff-cancellation-request');
 
     const driverPage = await openApp(driver);

@@ -2,12 +2,14 @@ import type {Page} from '@playwright/test';
 import {DateTime} from 'luxon';
 import {HOUR_MS, MINUTE_MS} from '../../src/domain/durations';
 import {addPhoto, fillFood, getDonorCard, openDonationForm} from '../../test/acceptance/donationForm';
-import {expect, getVisibleText, test} from '../../test/acceptance/fixtures';
+import {expect, getVisibleText} from '../../test/acceptance/fixtures';
 import {hangRequests, setOffline} from '../../test/acceptance/network';
 import {buildSeriesInput} from '../../test/buildSeries';
 import {createDonationSteps} from '../seed/createDonationSteps';
 import {STAND_IN_KEYS} from '../standIns/standInKeys';
 import {captureScreen} from './captureScreen';
+import {test} from './fixtures';
+import {TIME_ZONE} from './timeZones';
 
 const LONG_TITLE = 'Roasted vegetable lasagna with béchamel, left from a two-hundred-guest wedding';
 
@@ -127,7 +129,7 @@ test('weekly donations', async ({town, openApp}) => {
     await expect(page.getByRole('heading', {name: 'Set it once'})).toBeVisible();
     await captureScreen(page, 'donor-weekly-empty');
 
-    const firstPickup = DateTime.now().setZone('America/New_York').plus({hours: 3});
+    const firstPickup = DateTime.now().setZone(TIME_ZONE).plus({hours: 3});
     const schedule = {
         startMinute: firstPickup.hour * 60,
         endMinute: firstPickup.hour * 60 + 120,

@@ -7,10 +7,11 @@ import {
     getStop,
     takeProofPhoto,
 } from '../../test/acceptance/driverRoute';
-import {expect, test} from '../../test/acceptance/fixtures';
+import {expect} from '../../test/acceptance/fixtures';
 import {setOffline} from '../../test/acceptance/network';
 import {STAND_IN_KEYS} from '../standIns/standInKeys';
 import {captureScreen} from './captureScreen';
+import {test} from './fixtures';
 
 function pressButton(page: Page, name: string | RegExp) {
     return page.getByRole('button', {name}).click();

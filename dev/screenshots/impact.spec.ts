@@ -6,7 +6,7 @@ import {DAY_MS} from '../../src/domain/durations';
 import {toIsoDate} from '../../src/domain/routeDates';
 import type {Delivery} from '../../src/entities/Delivery';
 import type {Town} from '../../test/acceptance/createTown';
-import {expect, getVisibleText, selectTab, test} from '../../test/acceptance/fixtures';
+import {expect, getVisibleText, selectTab} from '../../test/acceptance/fixtures';
 import {hangRequests, setOffline} from '../../test/acceptance/network';
 import {openDonation} from '../../test/acceptance/openDonation';
 import {clickButton} from '../../test/acceptance/signUp';
@@ -14,6 +14,8 @@ import {buildDelivery} from '../../test/buildDelivery';
 import {createDonationSteps} from '../seed/createDonationSteps';
 import {sampleFoods} from '../seed/sampleFoods';
 import {captureScreen} from './captureScreen';
+import {test} from './fixtures';
+import {TIME_ZONE} from './timeZones';
 
 const LONG_DONOR_NAME = 'Pâtisserie María Guadalupe Fernández-Okonkwo & Daughters';
 const LONG_ORGANIZATION_NAME = 'St. Bartholomew’s Community Kitchen and Food Bank';
@@ -29,7 +31,7 @@ function storeHistory(town: Town, parties: Partial<Delivery>, deliveryCount: num
                 ...parties,
                 ...{id: randomUUID(), title, category, unit, quantity, deliveredAt},
                 ...(unit !== 'kg' && index % 5 !== 0 && {weightKg: 8 + (index % 13)}),
-                date: toIsoDate(deliveredAt, 'America/New_York'),
+                date: toIsoDate(deliveredAt, TIME_ZONE),
                 isOnTime: index % 16 !== 3,
             });
             context.documents.set(context.collections.deliveries.doc(delivery.id), delivery);

@@ -3,7 +3,7 @@ import {HOUR_MS, MINUTE_MS} from '../../src/domain/durations';
 import {toIsoDate} from '../../src/domain/routeDates';
 import type {Food} from '../../src/entities/Donation';
 import type {Town} from '../../test/acceptance/createTown';
-import {expect, getVisibleText, selectTab, test} from '../../test/acceptance/fixtures';
+import {expect, getVisibleText, selectTab} from '../../test/acceptance/fixtures';
 import {hangRequests, setOffline} from '../../test/acceptance/network';
 import {buildPhotoInput} from '../../test/buildPhotoInput';
 import {createActor} from '../../test/server/createActor';
@@ -11,6 +11,8 @@ import {buildDonationInput} from '../../test/server/inputs';
 import {createDonationSteps} from '../seed/createDonationSteps';
 import {sampleFoods} from '../seed/sampleFoods';
 import {captureScreen} from './captureScreen';
+import {test} from './fixtures';
+import {TIME_ZONE} from './timeZones';
 
 const LONG_TITLE = 'Roasted vegetable and chickpea tagine with preserved lemon and herbed couscous';
 
@@ -71,7 +73,7 @@ test('assignment', async ({town, openApp}) => {
     const driver = await town.addDriver(organization);
     const absentDriver = await town.addDriver(organization, {displayName: 'Amara Nwosu-Castellanos de la Fuente'});
     await town.addDriver(organization, {displayName: 'Lena Fischer'});
-    await absentDriver.call('setDayOff', {date: toIsoDate(Date.now(), 'America/New_York'), isDayOff: true});
+    await absentDriver.call('setDayOff', {date: toIsoDate(Date.now(), TIME_ZONE), isDayOff: true});
     await createDonationSteps(town.dependencies).claimAndAssign(
         admin,
         driver,

@@ -1,10 +1,11 @@
 import {generateRandomPhone} from '../../test/acceptance/createTown';
-import {expect, getVisibleText, test} from '../../test/acceptance/fixtures';
+import {expect, getVisibleText} from '../../test/acceptance/fixtures';
 import {hangRequests} from '../../test/acceptance/network';
 import {readSignInCode, submitSignIn} from '../../test/acceptance/signIn';
 import {clickButton, confirmDialog, fillField} from '../../test/acceptance/signUp';
 import {STAND_IN_KEYS} from '../standIns/standInKeys';
 import {captureScreen} from './captureScreen';
+import {test} from './fixtures';
 
 test('sign-in', async ({openApp}) => {
     const page = await openApp();

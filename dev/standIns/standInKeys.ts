@@ -10,6 +10,8 @@ export const STAND_IN_KEYS = {
     position: 'standIn.position',
     /** `true` makes each file write fail. */
     isStorageFull: 'standIn.isStorageFull',
+    /** The system's text size as a factor, such as `2`. It is read when the page loads. */
+    fontScale: 'standIn.fontScale',
     /** JSON array of URLs. */
     openedLinks: 'standIn.openedLinks',
     /** JSON array of strings. */
@@ -22,3 +24,12 @@ export const STAND_IN_KEYS = {
 
 /** Dispatch this `CustomEvent` on `window`, with a notification's `data` as `detail`, to tap the notification. */
 export const NOTIFICATION_TAP_EVENT = 'standIn.notificationTap';
+
+/** Dispatch this `CustomEvent` on `window`, with `{name, props}` as `detail`, to open a screen. */
+export const OPEN_SCREEN_EVENT = 'standIn.openScreen';
+
+/** `pending` and `failed` give every query that status and no items. `renderError` makes every screen throw. */
+export type ScreenFault = 'pending' | 'failed' | 'renderError';
+
+/** Dispatch this `CustomEvent` on `window`, with a `ScreenFault` or null as `detail`. */
+export const SCREEN_FAULT_EVENT = 'standIn.screenFault';

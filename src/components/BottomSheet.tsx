@@ -80,12 +80,12 @@ const styles = StyleSheet.create({
     body: {flexShrink: 1},
     header: {
         flexDirection: 'row',
-        alignItems: 'center',
+        alignItems: 'flex-start',
         paddingTop: spacing.sm,
         paddingLeft: spacing.gutter,
         paddingRight: spacing.sm,
     },
-    title: {flex: 1},
+    title: {flex: 1, paddingVertical: spacing.md},
     content: {
         gap: spacing.md,
         paddingHorizontal: spacing.gutter,

@@ -30,7 +30,7 @@ export function ConfirmDialog({
             visible
             onDismiss={() => onAnswer(false)}
             overlayAccessibilityLabel="Dismiss"
-            contentContainerStyle={[styles.surface, {backgroundColor: colors.surface}]}>
+            contentContainerStyle={[styles.surface, {backgroundColor: colors.surface, borderColor: colors.divider}]}>
             <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
                 <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
                     <Stack gap="sm">
@@ -54,7 +54,14 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-    surface: {alignSelf: 'center', width: '88%', maxWidth: 400, maxHeight: '90%', borderRadius: radius.sheet},
+    surface: {
+        alignSelf: 'center',
+        width: '88%',
+        maxWidth: 400,
+        maxHeight: '90%',
+        borderWidth: 1,
+        borderRadius: radius.sheet,
+    },
     dialog: {flexShrink: 1},
     content: {gap: spacing.gutter, padding: spacing.xl, paddingBottom: spacing.md},
 });

@@ -74,7 +74,12 @@ export function Screen({
                             {backgroundColor: colors.surface, borderTopColor: colors.divider},
                         ],
                     ]}>
-                    {footer}
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        alwaysBounceVertical={false}
+                        contentContainerStyle={styles.footerContent}>
+                        {footer}
+                    </ScrollView>
                 </View>
             ) : null}
         </View>
@@ -82,6 +87,8 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
-    footer: {paddingHorizontal: spacing.gutter, paddingTop: spacing.md, gap: spacing.sm},
+    // At a large font scale, an error and two buttons would otherwise leave no room for the content.
+    footer: {maxHeight: '60%'},
+    footerContent: {paddingHorizontal: spacing.gutter, paddingTop: spacing.md, gap: spacing.sm},
     raisedFooter: {borderTopWidth: 1},
 });

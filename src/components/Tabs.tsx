@@ -7,7 +7,7 @@ import {Chip} from './Chip';
 import type {ChipOption} from './ChipGroup';
 import {Row} from './Row';
 
-interface TabsProps<Value extends string> {
+export interface TabsProps<Value extends string> {
     accessibilityLabel: string;
     options: readonly ChipOption<Value>[];
     value: Value;

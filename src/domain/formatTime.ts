@@ -6,10 +6,15 @@ import {addDays, toIsoDate} from './routeDates';
 /** Luxon's name for the device's zone. */
 export const DEVICE_TIME_ZONE = 'default';
 
+export const NO_BREAK_SPACE = '\u00a0';
+
 const DAY_PERIOD_PATTERN = /\s*[^\d\s]+$/;
 
+/** The day period follows a no-break space, so that a line never starts with "PM". */
 function formatClockTime(time: EpochMs, timeZone: string): string {
-    return DateTime.fromMillis(time, {zone: timeZone}).toLocaleString(DateTime.TIME_SIMPLE);
+    return DateTime.fromMillis(time, {zone: timeZone})
+        .toLocaleString(DateTime.TIME_SIMPLE)
+        .replace(/\s/g, NO_BREAK_SPACE);
 }
 
 /** " EST" when a clock in `timeZone` differs from the device's at `time`, otherwise empty. */

@@ -7,8 +7,10 @@ import {createBuilders} from '../server/createBuilders';
 import {createReaders} from '../server/createReaders';
 import {buildAddressInput} from '../server/inputs';
 
-// A grid in the America/New_York zone, south of the seeded city, with about 50 km between cells.
-const GRID = {lat: 32.5, lng: -84.5, stepDegrees: 0.5, rowCount: 14, columnCount: 8};
+// In the America/New_York zone, south of the seeded city.
+const DEFAULT_GRID_ORIGIN = {lat: 32.5, lng: -84.5};
+// About 50 km between cells.
+const GRID = {stepDegrees: 0.5, rowCount: 14, columnCount: 8};
 const TOWN_RADIUS_KM = 25;
 const KM_PER_DEGREE_LATITUDE = 111.195;
 
@@ -17,7 +19,7 @@ export function generateRandomPhone(): string {
     return `+1412${randomInt(2, 10)}${randomInt(2, 10)}${randomInt(10_000, 100_000)}`;
 }
 
-async function allocateCenter(): Promise<Coordinates> {
+async function allocateCenter(gridOrigin: Coordinates): Promise<Coordinates> {
     const {firestore} = getEmulatorDependencies();
     const counter = firestore.doc('devCounters/towns');
     const townIndex = await firestore.runTransaction(async transaction => {
@@ -26,8 +28,8 @@ async function allocateCenter(): Promise<Coordinates> {
         return count;
     });
     const center = {
-        lat: GRID.lat + (townIndex % GRID.rowCount) * GRID.stepDegrees,
-        lng: GRID.lng + (Math.floor(townIndex / GRID.rowCount) % GRID.columnCount) * GRID.stepDegrees,
+        lat: gridOrigin.lat + (townIndex % GRID.rowCount) * GRID.stepDegrees,
+        lng: gridOrigin.lng + (Math.floor(townIndex / GRID.rowCount) % GRID.columnCount) * GRID.stepDegrees,
     };
 
     // Cells are reused when tests run repeatedly against one set of emulators.
@@ -38,10 +40,10 @@ async function allocateCenter(): Promise<Coordinates> {
 }
 
 /** An area that no other running test uses, with builders that place their users and donations in it. */
-export async function createTown() {
+export async function createTown(gridOrigin: Coordinates = DEFAULT_GRID_ORIGIN) {
     const dependencies = getEmulatorDependencies();
     const builders = createBuilders(dependencies, generateRandomPhone);
-    const center = await allocateCenter();
+    const center = await allocateCenter(gridOrigin);
 
     /** An address `northKm` and `eastKm` from the center, where the organizations are. */
     function buildAddress(northKm = 2, eastKm = 0, overrides: Partial<AddressInput> = {}): AddressInput {

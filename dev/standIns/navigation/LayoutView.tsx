@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {screenDefinitions} from '../../../src/navigation/screenDefinitions';
 import {getVisibleScreen, type LayoutState} from './LayoutState';
 import {TabBar} from './TabBar';
@@ -17,13 +18,19 @@ export function LayoutView({state, onBack, onSelectTab}: Props) {
     const isTabBarVisible = state.stacks.some(stack => stack.tabName && stack.rootId === visibleScreen?.id);
 
     return (
-        <View style={[styles.fill, {backgroundColor: colors.background}]}>
+        <SafeAreaProvider style={[styles.fill, {backgroundColor: colors.background}]}>
             {state.stacks
                 .flatMap(stack => stack.screens)
                 .map(screen => {
                     const {hasTopBar, title = ''} = screenDefinitions[screen.name];
                     return (
-                        <View key={screen.id} style={screen === visibleScreen ? styles.fill : styles.hidden}>
+                        <View
+                            key={screen.id}
+                            style={
+                                screen === visibleScreen
+                                    ? [styles.fill, isTabBarVisible && styles.tabScreen]
+                                    : styles.hidden
+                            }>
                             {hasTopBar && (
                                 <TopBar
                                     title={state.titleByScreenId[screen.id] ?? title}
@@ -36,11 +43,13 @@ export function LayoutView({state, onBack, onSelectTab}: Props) {
                     );
                 })}
             {isTabBarVisible && <TabBar state={state} onSelect={onSelectTab} />}
-        </View>
+        </SafeAreaProvider>
     );
 }
 
 const styles = StyleSheet.create({
     fill: {flex: 1, overflow: 'hidden'},
+    // A desktop browser has no status bar. Where there is a top inset, this padding counts towards it.
+    tabScreen: {paddingTop: 16},
     hidden: {display: 'none'},
 });

@@ -1,5 +1,6 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons';
 import {Pressable, StyleSheet, Text, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {lightColors} from '../../../src/styles/colors';
 import {fontFamilies} from '../../../src/styles/typography';
 import {tabIconNames} from './iconNames';
@@ -13,9 +14,16 @@ interface Props {
 
 export function TabBar({state, onSelect}: Props) {
     const colors = useColors();
+    const insets = useSafeAreaInsets();
 
     return (
-        <View role="tablist" style={[styles.bar, {backgroundColor: colors.surface, borderTopColor: colors.divider}]}>
+        <View
+            role="tablist"
+            testID="native-bar"
+            style={[
+                styles.bar,
+                {paddingBottom: insets.bottom, backgroundColor: colors.surface, borderTopColor: colors.divider},
+            ]}>
             {state.stacks.map(({rootId, tabName}) => {
                 if (!tabName) {
                     return null;
@@ -46,12 +54,12 @@ export function TabBar({state, onSelect}: Props) {
 }
 
 const styles = StyleSheet.create({
-    bar: {height: 64, flexDirection: 'row', borderTopWidth: 1},
-    tab: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2},
+    bar: {flexDirection: 'row', borderTopWidth: 1},
+    tab: {flex: 1, height: 56, alignItems: 'center', justifyContent: 'center', gap: 2},
     label: {fontFamily: fontFamilies.bold, fontSize: 12},
     badge: {
         position: 'absolute',
-        top: 5,
+        top: 2,
         left: '54%',
         minWidth: 18,
         paddingHorizontal: 5,

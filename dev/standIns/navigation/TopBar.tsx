@@ -1,5 +1,6 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons';
 import {Pressable, StyleSheet, Text, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {ScreenInstance} from '../../../src/navigation/NavigationHost';
 import {fontFamilies} from '../../../src/styles/typography';
 import {closeIconName} from './iconNames';
@@ -13,10 +14,11 @@ interface Props {
 
 export function TopBar({title, presentation, onBack}: Props) {
     const colors = useColors();
+    const insets = useSafeAreaInsets();
     const isModal = presentation === 'modal';
 
     return (
-        <View style={styles.bar}>
+        <View testID="native-bar" style={[styles.bar, {marginTop: insets.top}]}>
             {presentation !== 'root' && (
                 <Pressable role="button" aria-label={isModal ? 'Close' : 'Back'} onPress={onBack} style={styles.button}>
                     <MaterialDesignIcons

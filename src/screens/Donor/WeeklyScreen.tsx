@@ -1,6 +1,7 @@
 import {FlatList} from 'react-native';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {EntryAnimation} from '../../components/EntryAnimation';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useNow} from '../../hooks/useNow';
@@ -37,11 +38,13 @@ export function WeeklyScreen() {
             <FlatList
                 data={seriesList}
                 renderItem={({item}) => (
-                    <SeriesCard
-                        series={item}
-                        now={now}
-                        onPress={() => open('Donor/SeriesDetail', {seriesId: item.id})}
-                    />
+                    <EntryAnimation>
+                        <SeriesCard
+                            series={item}
+                            now={now}
+                            onPress={() => open('Donor/SeriesDetail', {seriesId: item.id})}
+                        />
+                    </EntryAnimation>
                 )}
                 contentContainerStyle={screenStyles.content}
                 ListHeaderComponent={

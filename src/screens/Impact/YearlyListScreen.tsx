@@ -2,6 +2,7 @@ import {memo, useMemo, useState} from 'react';
 import {FlatList} from 'react-native';
 import {Avatar} from '../../components/Avatar';
 import {EmptyState} from '../../components/EmptyState';
+import {EntryAnimation} from '../../components/EntryAnimation';
 import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
@@ -70,7 +71,11 @@ export function YearlyListScreen() {
         <Screen banner={<ConnectionBanner />}>
             <FlatList
                 data={rows}
-                renderItem={({item}) => <PartnerRow totals={item} />}
+                renderItem={({item}) => (
+                    <EntryAnimation>
+                        <PartnerRow totals={item} />
+                    </EntryAnimation>
+                )}
                 contentContainerStyle={screenStyles.content}
                 ListHeaderComponent={header}
                 ListEmptyComponent={rows ? emptyState : <QueryPlaceholder status={status} skeletonVariant="row" />}

@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {Circle} from '../../components/Circle';
+import {EntryAnimation} from '../../components/EntryAnimation';
 import type {IconName} from '../../components/Icon';
 import {IconCircle} from '../../components/IconCircle';
 import {Row} from '../../components/Row';
@@ -36,26 +37,28 @@ export const NotificationRow = memo(function NotificationRow({notification, time
     const isUnread = readAt === null;
 
     return (
-        <Card
-            accessibilityLabel={`${isUnread ? 'Unread. ' : ''}${title}. ${body} ${timeText}`}
-            onPress={() => onPress(notification)}
-            style={!isUnread && {backgroundColor: colors.background}}>
-            <Row style={styles.row}>
-                <IconCircle {...ICONS[type]} size={40} />
-                <View style={styles.texts}>
-                    <Row gap="sm">
-                        <Text variant="bodyStrong" style={screenStyles.fill}>
-                            {title}
+        <EntryAnimation>
+            <Card
+                accessibilityLabel={`${isUnread ? 'Unread. ' : ''}${title}. ${body} ${timeText}`}
+                onPress={() => onPress(notification)}
+                style={!isUnread && {backgroundColor: colors.background}}>
+                <Row style={styles.row}>
+                    <IconCircle {...ICONS[type]} size={40} />
+                    <View style={styles.texts}>
+                        <Row gap="sm">
+                            <Text variant="bodyStrong" style={screenStyles.fill}>
+                                {title}
+                            </Text>
+                            {isUnread && <Circle size={10} color={colors.primary} />}
+                        </Row>
+                        <Text tone={isUnread ? 'default' : 'secondary'}>{body}</Text>
+                        <Text variant="caption" tone="secondary">
+                            {timeText}
                         </Text>
-                        {isUnread && <Circle size={10} color={colors.primary} />}
-                    </Row>
-                    <Text tone={isUnread ? 'default' : 'secondary'}>{body}</Text>
-                    <Text variant="caption" tone="secondary">
-                        {timeText}
-                    </Text>
-                </View>
-            </Row>
-        </Card>
+                    </View>
+                </Row>
+            </Card>
+        </EntryAnimation>
     );
 });
 

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {SectionList} from 'react-native';
 import {BottomSheet} from '../../components/BottomSheet';
 import {Button} from '../../components/Button';
+import {EntryAnimation} from '../../components/EntryAnimation';
 import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
@@ -59,7 +60,7 @@ export function MembersScreen() {
             <SectionList
                 sections={sections ?? []}
                 keyExtractor={item => item.id}
-                renderItem={renderRow}
+                renderItem={info => <EntryAnimation>{renderRow(info)}</EntryAnimation>}
                 renderSectionHeader={({section}) => (
                     <SectionHeader title={section.title} trailing={String(section.data.length)} />
                 )}

@@ -20,7 +20,7 @@ const PAUSED_LINE: DonationCardLine = {icon: 'pause-circle-outline', text: 'Paus
 function formatUsualWindow(series: DonationSeries, now: EpochMs): string {
     const {timeZone} = series.address;
     const {windowEnd} = buildOccurrence(series, toIsoDate(now, timeZone));
-    return `${formatWallClockMinute(series.startMinute)} – ${formatTime(windowEnd, timeZone)}`;
+    return `${formatWallClockMinute(series.startMinute)}–${formatTime(windowEnd, timeZone)}`;
 }
 
 export function SeriesCard({series, now, onPress}: SeriesCardProps) {

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
+import {EntryAnimation} from '../../../components/EntryAnimation';
 import {IconCircle} from '../../../components/IconCircle';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
@@ -19,28 +20,30 @@ export function AttentionCard({donationId, title, icon, heading, detail, childre
     const {open} = useNavigation();
 
     return (
-        <Card
-            accessibilityLabel={[heading, title, detail].join(', ')}
-            onPress={() => open('Donation/Detail', {donationId})}
-            contentStyle={styles.content}
-            footer={children}>
-            <Row style={styles.row}>
-                <IconCircle icon={icon} tone="error" size={40} />
-                <View style={styles.texts}>
-                    <Text variant="captionStrong" tone="error">
-                        {heading}
-                    </Text>
-                    <Text variant="cardTitle" numberOfLines={2}>
-                        {title}
-                    </Text>
-                    {detail !== '' && (
-                        <Text variant="caption" tone="secondary">
-                            {detail}
+        <EntryAnimation>
+            <Card
+                accessibilityLabel={[heading, title, detail].join(', ')}
+                onPress={() => open('Donation/Detail', {donationId})}
+                contentStyle={styles.content}
+                footer={children}>
+                <Row style={styles.row}>
+                    <IconCircle icon={icon} tone="error" size={40} />
+                    <View style={styles.texts}>
+                        <Text variant="captionStrong" tone="error">
+                            {heading}
                         </Text>
-                    )}
-                </View>
-            </Row>
-        </Card>
+                        <Text variant="cardTitle" numberOfLines={2}>
+                            {title}
+                        </Text>
+                        {detail !== '' && (
+                            <Text variant="caption" tone="secondary">
+                                {detail}
+                            </Text>
+                        )}
+                    </View>
+                </Row>
+            </Card>
+        </EntryAnimation>
     );
 }
 

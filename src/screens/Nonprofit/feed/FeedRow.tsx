@@ -3,6 +3,7 @@ import {Button} from '../../../components/Button';
 import {DonationCard} from '../../../components/DonationCard';
 import {EntryAnimation} from '../../../components/EntryAnimation';
 import {formatDistance, formatQuantity} from '../../../domain/formatQuantity';
+import {NO_BREAK_SPACE} from '../../../domain/formatTime';
 import {STORAGE_LABELS} from '../../../domain/labels';
 import type {Donation} from '../../../entities/Donation';
 import type {EpochMs} from '../../../entities/fields';
@@ -11,8 +12,6 @@ import {useThumbnailUri} from '../../../hooks/useThumbnailUri';
 import {useNavigation} from '../../../navigation/useNavigation';
 import {useClaimDonation} from '../useClaimDonation';
 import {describeTimeLeft} from './describeTimeLeft';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 interface FeedRowProps {
     donation: Donation;

@@ -1,4 +1,4 @@
-import {Tabs} from '../../../components/Tabs';
+import {CountTabs} from '../../../components/CountTabs';
 import {STATUS_LABELS} from '../../../domain/labels';
 import {PICKUP_TABS, type Pickups, type PickupTab} from './usePickups';
 
@@ -11,7 +11,7 @@ export function PickupTabs({pickups}: {pickups: Pickups}) {
     }
 
     return (
-        <Tabs
+        <CountTabs
             accessibilityLabel="Pickup status"
             options={PICKUP_TABS.map(tab => ({value: tab, label: STATUS_LABELS[tab], count: getCount(tab)}))}
             value={pickups.tab}
