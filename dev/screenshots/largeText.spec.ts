@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {generateRandomPhone} from '../../test/acceptance/createTown';
 import {startRoute} from '../../test/acceptance/driverRoute';
+import {expect} from '../../test/acceptance/fixtures';
 import {submitSignIn} from '../../test/acceptance/signIn';
 import {previewUrl} from '../ports';
 import {STAND_IN_KEYS} from '../standIns/standInKeys';
@@ -16,6 +17,7 @@ const LARGE_TEXT_OPTIONS = {
 };
 
 async function captureLargeText(page: Page, name: string) {
+    await expect(page.getByRole('progressbar', {name: 'Loading'})).toHaveCount(0);
     await captureScreen(page, `large-text-${name}`);
     await captureTallScreen(page, `large-text-${name}`);
 }

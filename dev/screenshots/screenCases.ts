@@ -63,7 +63,7 @@ export async function createScreenCases(town: Town) {
         ],
         driver: [
             {name: 'driver-route', tab: 'Route'},
-            {name: 'driver-complete', screen: 'Driver/CompleteStop', props: {routeId, stopIds: [stopId]}},
+            {name: 'driver-complete', screen: 'Driver/CompleteStop', props: {routeId, stopId}},
             {name: 'driver-report-issue', screen: 'Driver/ReportIssue', props: {routeId, stopId}},
             {name: 'driver-hand-back', screen: 'Driver/HandBack', props: {donationId}},
             {name: 'driver-suggestion', screen: 'Driver/SuggestOrder', props: {routeId}},

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {STATUS_LABELS} from '../domain/labels';
 import type {DonationStatus, FoodCategory} from '../entities/Donation';
+import {screenStyles} from '../styles/screenStyles';
 import {spacing} from '../styles/tokens';
 import {Card} from './Card';
 import {CategoryTile} from './CategoryTile';
@@ -11,6 +12,7 @@ import {IconText} from './IconText';
 import {ProgressSteps} from './ProgressSteps';
 import {StatusChip} from './StatusChip';
 import {Text} from './Text';
+import {useIsLargeText} from './useIsLargeText';
 import {useIsNarrowLayout} from './useIsNarrowLayout';
 
 export interface DonationCardLine {
@@ -36,15 +38,16 @@ interface DonationCardProps {
 
 export function DonationCard({title, category, lines, photoUri, status, hasProgress, ...cardProps}: DonationCardProps) {
     const isNarrow = useIsNarrowLayout();
+    const isLargeText = useIsLargeText();
     const accessibilityLabel = [title, status && STATUS_LABELS[status], ...lines.map(line => line.text)]
         .filter(Boolean)
         .join(', ');
 
     return (
         <Card {...cardProps} accessibilityLabel={accessibilityLabel}>
-            <View style={styles.row}>
+            <View style={[styles.row, isLargeText && styles.column]}>
                 <CategoryTile category={category} photoUri={photoUri} size={isNarrow ? 56 : 72} />
-                <View style={styles.details}>
+                <View style={[styles.details, !isLargeText && screenStyles.fill]}>
                     <View style={isNarrow ? styles.stackedHeading : styles.heading}>
                         <Text variant="cardTitle" numberOfLines={isNarrow ? 3 : 2} style={styles.title}>
                             {title}
@@ -69,7 +72,8 @@ export function DonationCard({title, category, lines, photoUri, status, hasProgr
 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', gap: spacing.md},
-    details: {flex: 1, justifyContent: 'center', gap: spacing.xs},
+    column: {flexDirection: 'column', alignItems: 'stretch'},
+    details: {justifyContent: 'center', gap: spacing.xs},
     heading: {flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between', gap: spacing.sm},
     stackedHeading: {gap: spacing.xs},
     title: {flexShrink: 1},

@@ -7,6 +7,7 @@ import {Icon, type IconName} from './Icon';
 import {IconCircle} from './IconCircle';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useIsLargeText} from './useIsLargeText';
 
 /** The layout that every row of a RowGroup shares. */
 export const ROW_LAYOUT = {
@@ -54,9 +55,16 @@ export function ListRow({
 }: ListRowProps) {
     const isLabel = value !== undefined;
     const titleTone = isLabel ? 'secondary' : 'default';
+    const isLargeText = useIsLargeText();
+    const picture = icon ? <IconCircle icon={icon} size={40} tone={isDestructive ? 'error' : undefined} /> : leading;
+    const action = actionLabel ? (
+        <Text variant="bodyStrong" tone="primary">
+            {actionLabel}
+        </Text>
+    ) : null;
     const content = (
         <>
-            {icon ? <IconCircle icon={icon} size={40} tone={isDestructive ? 'error' : undefined} /> : leading}
+            {!isLargeText && picture}
             <View style={styles.texts}>
                 <View style={styles.titleLine}>
                     <Text
@@ -76,12 +84,9 @@ export function ListRow({
                         {subtitle}
                     </Text>
                 ) : null}
+                {isLargeText && action}
             </View>
-            {actionLabel ? (
-                <Text variant="bodyStrong" tone="primary">
-                    {actionLabel}
-                </Text>
-            ) : null}
+            {!isLargeText && action}
             {hasChevron && <Icon name="chevron-right" size={22} tone="secondary" />}
         </>
     );

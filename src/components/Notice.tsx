@@ -7,6 +7,7 @@ import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 import {useAnnouncement} from './useAnnouncement';
+import {useIsLargeText} from './useIsLargeText';
 
 const TONE_ICONS = {
     info: 'information-outline',
@@ -30,11 +31,12 @@ interface NoticeProps {
 export function Notice({message, title, tone = 'info', icon = TONE_ICONS[tone], action, secondaryAction}: NoticeProps) {
     const {background, text} = useAppTheme().tones[tone];
     const actions = [action, secondaryAction].filter(candidate => candidate !== undefined);
+    const isLargeText = useIsLargeText();
     useAnnouncement(tone === 'error' ? message : undefined);
 
     return (
         <View style={[styles.notice, {backgroundColor: background}]}>
-            <Icon name={icon} color={text} />
+            {!isLargeText && <Icon name={icon} color={text} />}
             <View style={styles.body}>
                 <View accessible role={tone === 'error' ? 'alert' : undefined}>
                     {title ? (
@@ -73,7 +75,7 @@ const styles = StyleSheet.create({
         minHeight: sizes.touchTarget,
         minWidth: sizes.touchTarget,
         maxWidth: '100%',
-        paddingHorizontal: spacing.sm,
+        padding: spacing.sm,
         borderRadius: radius.field,
     },
     actionLabel: {textDecorationLine: 'underline'},

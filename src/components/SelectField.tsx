@@ -71,7 +71,7 @@ export function SelectField<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-    frame: {gap: spacing.xs, paddingVertical: spacing.sm, paddingRight: 10},
-    frameWithLeading: {gap: spacing.md, paddingLeft: spacing.sm},
+    frame: {gap: spacing.xs, paddingVertical: 10, paddingRight: 10},
+    frameWithLeading: {gap: spacing.md, paddingVertical: spacing.sm, paddingLeft: spacing.sm},
     texts: {flex: 1},
 });

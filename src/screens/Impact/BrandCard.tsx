@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {CategoryArt} from '../../components/CategoryArt';
 import {Text} from '../../components/Text';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {useIsNarrowLayout} from '../../components/useIsNarrowLayout';
 import {spacing} from '../../styles/tokens';
 
@@ -13,6 +14,7 @@ interface BrandCardProps {
 
 export function BrandCard({headline, caption, onPress}: BrandCardProps) {
     const isNarrow = useIsNarrowLayout();
+    const isLargeText = useIsLargeText();
 
     return (
         <Card
@@ -21,14 +23,14 @@ export function BrandCard({headline, caption, onPress}: BrandCardProps) {
             accessibilityLabel={`${headline} ${caption}`}
             contentStyle={styles.content}>
             <View style={styles.text}>
-                <Text variant="title" tone="onBrand">
+                <Text variant={isLargeText ? 'headline' : 'title'} tone="onBrand">
                     {headline}
                 </Text>
                 <Text variant="caption" tone="onBrandSecondary">
                     {caption}
                 </Text>
             </View>
-            <CategoryArt category="other" size={isNarrow ? 52 : 64} />
+            {!isLargeText && <CategoryArt category="other" size={isNarrow ? 52 : 64} />}
         </Card>
     );
 }

@@ -7,6 +7,7 @@ import type {IconName} from '../../components/Icon';
 import {IconCircle} from '../../components/IconCircle';
 import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import type {Notification, NotificationType} from '../../entities/Notification';
 import type {Tone} from '../../styles/colors';
 import {screenStyles} from '../../styles/screenStyles';
@@ -34,6 +35,7 @@ interface NotificationRowProps {
 export const NotificationRow = memo(function NotificationRow({notification, timeText, onPress}: NotificationRowProps) {
     const {colors} = useAppTheme();
     const {type, title, body, readAt} = notification;
+    const isLargeText = useIsLargeText();
     const isUnread = readAt === null;
 
     return (
@@ -43,7 +45,7 @@ export const NotificationRow = memo(function NotificationRow({notification, time
                 onPress={() => onPress(notification)}
                 style={!isUnread && {backgroundColor: colors.background}}>
                 <Row style={styles.row}>
-                    <IconCircle {...ICONS[type]} size={40} />
+                    {!isLargeText && <IconCircle {...ICONS[type]} size={40} />}
                     <View style={styles.texts}>
                         <Row gap="sm">
                             <Text variant="bodyStrong" style={screenStyles.fill}>

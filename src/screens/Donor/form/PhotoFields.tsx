@@ -59,7 +59,8 @@ export function PhotoFields({store, isDisabled}: {store: PhotoUploadStore; isDis
 
 const styles = StyleSheet.create({
     addButton: {
-        width: UPLOAD_TILE_SIZE,
+        minWidth: UPLOAD_TILE_SIZE,
+        padding: spacing.sm,
         minHeight: UPLOAD_TILE_SIZE,
         alignItems: 'center',
         justifyContent: 'center',

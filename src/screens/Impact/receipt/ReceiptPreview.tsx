@@ -5,6 +5,7 @@ import {Logo} from '../../../components/Logo';
 import {Row} from '../../../components/Row';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
+import {useIsLargeText} from '../../../components/useIsLargeText';
 import type {Receipt, ReceiptParty, ReceiptRow} from '../../../domain/records/buildReceipt';
 import {screenStyles} from '../../../styles/screenStyles';
 import {useAppTheme} from '../../../styles/theme';
@@ -36,11 +37,11 @@ const FoodRow = memo(function FoodRow({date, title, detail, weight}: ReceiptRow)
         <View style={useCardPartStyle()}>
             <Divider />
             <View accessible style={styles.entry}>
-                <Row style={styles.amountLine}>
-                    <Text variant="bodyStrong" style={screenStyles.fill}>
+                <Row shouldWrap style={styles.amountLine}>
+                    <Text variant="bodyStrong" style={styles.shrinking}>
                         {title}
                     </Text>
-                    <Text style={styles.weight}>{weight}</Text>
+                    <Text style={styles.shrinking}>{weight}</Text>
                 </Row>
                 <Text variant="caption" tone="secondary">{`${date} · ${detail}`}</Text>
             </View>
@@ -51,6 +52,7 @@ const FoodRow = memo(function FoodRow({date, title, detail, weight}: ReceiptRow)
 export function ReceiptPreview({receipt}: {receipt: Receipt}) {
     const {title, subtitle, parties, rows, total, statement, footnote} = receipt;
     const cardPartStyle = useCardPartStyle();
+    const isLargeText = useIsLargeText();
 
     const header = (
         <Stack>
@@ -65,7 +67,7 @@ export function ReceiptPreview({receipt}: {receipt: Receipt}) {
                             {subtitle}
                         </Text>
                     </View>
-                    <Logo size={40} />
+                    {!isLargeText && <Logo size={40} />}
                 </Row>
                 {parties.map(party => (
                     <Party key={party.role} {...party} />
@@ -77,9 +79,9 @@ export function ReceiptPreview({receipt}: {receipt: Receipt}) {
         <Stack gap="sm" style={[cardPartStyle, styles.bottom]}>
             <View>
                 <Divider />
-                <Row accessible style={[styles.entry, styles.amountLine]}>
+                <Row accessible shouldWrap style={[styles.entry, styles.amountLine]}>
                     <Text variant="cardTitle">Total</Text>
-                    <Text variant="cardTitle" style={styles.total}>
+                    <Text variant="cardTitle" style={styles.shrinking}>
                         {total}
                     </Text>
                 </Row>
@@ -120,7 +122,6 @@ const styles = StyleSheet.create({
         borderBottomRightRadius: radius.card,
     },
     entry: {paddingVertical: spacing.md},
-    amountLine: {alignItems: 'flex-start'},
-    weight: {maxWidth: '45%', textAlign: 'right'},
-    total: {flex: 1, textAlign: 'right'},
+    amountLine: {justifyContent: 'space-between', rowGap: 0},
+    shrinking: {flexShrink: 1},
 });

@@ -5,6 +5,7 @@ import {EntryAnimation} from '../../../components/EntryAnimation';
 import {IconCircle} from '../../../components/IconCircle';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
+import {useIsLargeText} from '../../../components/useIsLargeText';
 import {useNavigation} from '../../../navigation/useNavigation';
 import {spacing} from '../../../styles/tokens';
 import type {AttentionText} from './describeAttention';
@@ -18,6 +19,7 @@ interface AttentionCardProps extends AttentionText {
 
 export function AttentionCard({donationId, title, icon, heading, detail, children}: AttentionCardProps) {
     const {open} = useNavigation();
+    const isLargeText = useIsLargeText();
 
     return (
         <EntryAnimation>
@@ -27,7 +29,7 @@ export function AttentionCard({donationId, title, icon, heading, detail, childre
                 contentStyle={styles.content}
                 footer={children}>
                 <Row style={styles.row}>
-                    <IconCircle icon={icon} tone="error" size={40} />
+                    {!isLargeText && <IconCircle icon={icon} tone="error" size={40} />}
                     <View style={styles.texts}>
                         <Text variant="captionStrong" tone="error">
                             {heading}
