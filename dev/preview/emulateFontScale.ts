@@ -24,13 +24,14 @@ export function emulateFontScale(fontScale: number): void {
     Dimensions.get('window').fontScale = fontScale;
     Dimensions.addEventListener('change', ({window}) => Object.assign(window, {fontScale}));
 
-    const visitedElements = new WeakSet<HTMLElement>();
+    // React restores an element's own size when its variant changes, and then it is scaled again.
+    const fontSizesByElement = new WeakMap<HTMLElement, string>();
     new MutationObserver(() => {
         for (const element of document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)) {
-            if (!visitedElements.has(element) && isScalable(element)) {
+            if (fontSizesByElement.get(element) !== element.style.fontSize && isScalable(element)) {
                 scaleText(element, fontScale);
             }
-            visitedElements.add(element);
+            fontSizesByElement.set(element, element.style.fontSize);
         }
-    }).observe(document.body, {childList: true, subtree: true});
+    }).observe(document.body, {childList: true, subtree: true, attributeFilter: ['style']});
 }

@@ -15,8 +15,9 @@ type ScreenCase = {name: string; hasQuery?: false} & ({tab: TabName} | {screen: 
 
 /** One user of each role, with a donation in each status, and the screens that each of them reaches. */
 export async function createScreenCases(town: Town) {
-    const {staff, driver, assignPickup} = await createDriverTeam(town);
+    const {organization, staff, driver, assignPickup} = await createDriverTeam(town);
     const {donor, donationId} = await assignPickup('lasagna');
+    await assignPickup('peas');
     const postFood = (foodName: keyof typeof sampleFoods) => town.postDonation(donor, sampleFoods[foodName]);
     const [openId, matchedId, deliveredId] = [
         await postFood('yogurt'),
@@ -25,9 +26,11 @@ export async function createScreenCases(town: Town) {
     ];
     await staff.call('claimDonation', {donationId: matchedId});
     const {claimAndAssign, completeStop} = createDonationSteps(town.dependencies);
-    await claimAndAssign(staff, driver, deliveredId);
-    await completeStop(driver, deliveredId, 'pickup', 'Six boxes');
-    await completeStop(driver, deliveredId, 'dropoff', 'Left with the kitchen');
+    // Another driver delivers, so that the first one's route stays planned.
+    const otherDriver = await town.addDriver(organization, {displayName: 'Lena Fischer'});
+    await claimAndAssign(staff, otherDriver, deliveredId);
+    await completeStop(otherDriver, deliveredId, 'pickup', 'Six boxes');
+    await completeStop(otherDriver, deliveredId, 'dropoff', 'Left with the kitchen');
     const seriesId = `${donor.id}-bread`;
     await donor.call('saveSeries', {seriesId, series: buildSeriesInput({address: town.buildAddress()})});
     const [route] = await town.listRoutes(driver.id);

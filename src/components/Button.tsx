@@ -7,6 +7,7 @@ import {Icon, type IconName} from './Icon';
 import {Spinner} from './Spinner';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useIsLargeText} from './useIsLargeText';
 
 const VARIANT_COLOR_KEYS = {
     primary: {background: 'primary', content: 'onPrimary', ripple: 'pressedOverlayOnFill'},
@@ -60,6 +61,7 @@ export function Button({
     testID,
 }: ButtonProps) {
     const {backgroundColor, contentColor, rippleColor} = useButtonColors(variant);
+    const isLargeText = useIsLargeText();
 
     return (
         <Touchable
@@ -81,7 +83,7 @@ export function Button({
                     <Spinner color={contentColor} />
                 </View>
             )}
-            {icon && !isLoading && <Icon name={icon} color={contentColor} />}
+            {icon && !isLoading && !isLargeText && <Icon name={icon} color={contentColor} />}
             <Text variant={isCompact ? 'bodyStrong' : 'cardTitle'} color={contentColor} isCentered style={styles.label}>
                 {label}
             </Text>

@@ -8,6 +8,7 @@ import {Field, type FieldProps} from './Field';
 import {FieldFrame} from './FieldFrame';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
+import {useIsLargeText} from './useIsLargeText';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'>, Pick<FieldProps, 'hint' | 'error' | 'style'> {
     label: string;
@@ -40,13 +41,14 @@ export function TextField({
     ...inputProps
 }: TextFieldProps) {
     const {colors, dark} = useAppTheme();
+    const isLargeText = useIsLargeText();
     const [isFocused, setIsFocused] = useState(false);
     const counter = characterLimit === undefined ? undefined : `${inputProps.value?.length ?? 0}/${characterLimit}`;
 
     return (
         <Field label={isLabelHidden ? undefined : label} hint={hint} error={error} counter={counter} style={style}>
             <FieldFrame isFocused={isFocused} isInvalid={isInvalid} isDisabled={inputProps.editable === false}>
-                {icon && <Icon name={icon} size={22} tone="secondary" />}
+                {icon && !isLargeText && <Icon name={icon} size={22} tone="secondary" />}
                 <TextInput
                     aria-label={label}
                     accessibilityHint={error ?? hint}

@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
         gap: spacing.sm,
         minHeight: sizes.touchTarget,
         marginBottom: -spacing.xs,
+        paddingVertical: spacing.sm,
         paddingLeft: spacing.md,
         paddingRight: spacing.xs,
         borderRadius: radius.card,

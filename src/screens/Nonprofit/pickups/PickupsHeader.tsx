@@ -4,6 +4,7 @@ import {Row} from '../../../components/Row';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {SearchField} from '../../../components/SearchField';
 import {Stack} from '../../../components/Stack';
+import {useIsLargeText} from '../../../components/useIsLargeText';
 import type {EpochMs} from '../../../entities/fields';
 import {useOrganization} from '../../../hooks/useOrganization';
 import {useNavigation} from '../../../navigation/useNavigation';
@@ -21,6 +22,8 @@ interface PickupsHeaderProps {
 export function PickupsHeader({pickups, now, selectionButton}: PickupsHeaderProps) {
     const organization = useOrganization().item;
     const {open} = useNavigation();
+    const isLargeText = useIsLargeText();
+    const header = <ScreenHeader eyebrow={organization?.name} title="Pickups" />;
     const routesButton = (
         <Button
             label="Routes"
@@ -33,12 +36,17 @@ export function PickupsHeader({pickups, now, selectionButton}: PickupsHeaderProp
 
     return (
         <Stack>
-            <Row>
-                <Stack style={screenStyles.fill}>
-                    <ScreenHeader eyebrow={organization?.name} title="Pickups" />
-                </Stack>
-                {routesButton}
-            </Row>
+            {isLargeText ? (
+                <>
+                    {header}
+                    {routesButton}
+                </>
+            ) : (
+                <Row>
+                    <Stack style={screenStyles.fill}>{header}</Stack>
+                    {routesButton}
+                </Row>
+            )}
             {/* The keyboard leaves little room, so the results of a search take this section's space. */}
             {pickups.searchText === '' && <AttentionSection now={now} />}
             <PickupTabs pickups={pickups} />
