@@ -152,6 +152,14 @@ export function createLiveQueryStore(firestore: Firestore, cache: QueryCache) {
         };
     }
 
+    /** Asks the server for the result of a retained query again. */
+    function restartQuery({key}: LiveQuery<Entity>) {
+        const subscription = subscriptionsByKey.get(key);
+        if (subscription) {
+            startListener(subscription);
+        }
+    }
+
     /** Restarts each listener that has ended with an error. */
     function retryQueries() {
         for (const subscription of subscriptionsByKey.values()) {
@@ -196,6 +204,7 @@ export function createLiveQueryStore(firestore: Firestore, cache: QueryCache) {
         getQueryState,
         retainQuery,
         watchQuery,
+        restartQuery,
         retryQueries,
         reset,
         markSuspended,

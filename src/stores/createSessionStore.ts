@@ -69,6 +69,18 @@ export function createSessionStore(auth: Auth, liveQueries: LiveQueryStore, cach
         onAuthStateChanged(auth, authUser => handleAuthChange(authUser?.uid ?? null));
     }
 
+    // A listener that loses access suggests a changed profile. The stream that refused it can withhold the other
+    // listeners' changes until its next consistent snapshot, which a new listener brings about.
+    liveQueries.store.subscribe((states, previousStates) => {
+        const {userId} = store.getState();
+        const hasLostAccess = Object.keys(states).some(
+            key => states[key]?.status === 'denied' && previousStates[key]?.items !== undefined,
+        );
+        if (userId !== null && hasLostAccess) {
+            liveQueries.restartQuery(buildUserQuery(userId));
+        }
+    });
+
     void restoreSession();
     return store;
 }
