@@ -6,6 +6,7 @@ import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/Row';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
+import {useIsLargeText} from '../../../components/useIsLargeText';
 import {formatCount} from '../../../domain/formatQuantity';
 import type {EpochMs} from '../../../entities/fields';
 import type {Member} from '../../../entities/Organization';
@@ -34,6 +35,7 @@ interface RouteCardProps {
 export const RouteCard = memo(function RouteCard({route, driver, now}: RouteCardProps) {
     const {open} = useNavigation();
     const {callPhone} = useExternalLinks();
+    const isLargeText = useIsLargeText();
     const [isExpanded, setIsExpanded] = useState(false);
     const driverName = driver?.displayName ?? 'Former driver';
     const pendingStops = route.stops.filter(stop => stop.status === 'pending');
@@ -47,7 +49,7 @@ export const RouteCard = memo(function RouteCard({route, driver, now}: RouteCard
     return (
         <Card>
             <Row>
-                <Avatar name={driver?.displayName ?? ''} />
+                {!isLargeText && <Avatar name={driver?.displayName ?? ''} />}
                 <View style={styles.texts}>
                     <Text role="heading" variant="cardTitle">
                         {driverName}
