@@ -71,6 +71,18 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks());
 
 describe('roots', () => {
+    test('dismisses the modals on iOS before it replaces the root', async () => {
+        const navigation = await launchApp({role: 'npo_member'});
+        await run(() => navigation.open('Nonprofit/AssignDriver', {donationIds: []}));
+        const commandNames = [];
+        const subscription = Navigation.events().registerCommandListener(name => commandNames.push(name));
+
+        await run(() => navigation.setRoot({screenName: 'Onboarding/RoleSetup'}));
+        subscription.remove();
+
+        expect(commandNames).toEqual(['dismissAllModals', 'setRoot']);
+    });
+
     test('shows the launch screen until a root is set', async () => {
         await launchApp();
 
@@ -174,12 +186,14 @@ describe('opening and closing', () => {
         expect(getVisibleScreenName()).toBe('Donation/Detail');
     });
 
-    test('returns to the opener after the replacement of a modal closes', async () => {
+    test('returns to the opener from a screen that was opened while a modal closed', async () => {
         const navigation = await launchApp({role: 'donor'});
         await run(() => navigation.open('Donor/DonationForm'));
-        await run(() =>
-            navigationByScreen['Donor/DonationForm'].replace('Donation/Detail', {donationId: 'donation-1'}),
-        );
+        await run(() => {
+            const {close, open} = navigationByScreen['Donor/DonationForm'];
+            close();
+            open('Donation/Detail', {donationId: 'donation-1'});
+        });
 
         await run(() => navigationByScreen['Donation/Detail'].close());
 

@@ -11,12 +11,9 @@ export type NavigationRoot =
 export interface NavigationAdapter {
     /** Call once, synchronously at start-up. Each screen is a separate React root inside `withProviders`. */
     registerScreens(withProviders: ScreenWrapper): void;
-    /** `listener` runs when the app can show screens, and again whenever Android recreates the activity. */
-    onLaunch(listener: () => void): void;
     /**
      * Replaces all screens and modals, unless `root` is already shown. The initial root is Onboarding/Launch. It may
-     * be called before the launch, and the
-     * latest root is restored when Android recreates the activity.
+     * be called before the launch, and the latest root is restored when Android recreates the activity.
      */
     setRoot(root: NavigationRoot): void;
     /** Shows the first screen of the tab. Does nothing without tabs or while a modal, which may hold input, is open. */

@@ -114,14 +114,9 @@ export class Navigator {
     }
 
     private createScreenNavigation(screenId: string, presentation: Presentation): ScreenNavigation {
-        const close = () => this.queue.enqueue(() => this.closeScreen(screenId, presentation));
         return {
             open: (name: ScreenName, props?: object) => this.open(name, props),
-            replace: (name: ScreenName, props?: object) => {
-                close();
-                this.open(name, props);
-            },
-            close,
+            close: () => this.queue.enqueue(() => this.closeScreen(screenId, presentation)),
             selectTab: tabName => this.selectTab(tabName),
             setTitle: title => this.host.setTitle(screenId, title),
         };

@@ -5,8 +5,6 @@ import type {TabName} from './tabs';
 export interface ScreenNavigation {
     /** Shows a screen above the visible one. A repeated call during the transition is ignored. */
     open: OpenScreen;
-    /** Closes this screen, then opens another. */
-    replace: OpenScreen;
     /** Closes this screen without consulting its close guard. */
     close(): void;
     /** Closes all modals and shows the first screen of the tab. */

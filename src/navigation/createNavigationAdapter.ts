@@ -10,7 +10,6 @@ function getRootKey(root: NavigationRoot): string {
 
 export function createNavigationAdapter(host: NavigationHost): NavigationAdapter {
     const badgeCounts = new Map<TabName, number>();
-    const launchListeners: (() => void)[] = [];
     let root: NavigationRoot = {screenName: 'Onboarding/Launch'};
     let screenWrapper: ScreenWrapper = Screen => Screen;
     let navigator: Navigator | undefined;
@@ -37,16 +36,10 @@ export function createNavigationAdapter(host: NavigationHost): NavigationAdapter
         registerScreens(withProviders) {
             screenWrapper = withProviders;
             host.start({
-                onLaunch() {
-                    showRoot();
-                    launchListeners.forEach(listener => listener());
-                },
+                onLaunch: showRoot,
                 onVisibilityChange: (screenId, isVisible) => navigator?.setScreenVisible(screenId, isVisible),
                 onCloseRequest: screenId => navigator?.requestClose(screenId),
             });
-        },
-        onLaunch(listener) {
-            launchListeners.push(listener);
         },
         setRoot(nextRoot) {
             const isChanged = getRootKey(nextRoot) !== getRootKey(root);

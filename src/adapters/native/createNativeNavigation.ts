@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {Navigation, type Layout, type Options} from 'react-native-navigation';
 import {createNavigationAdapter} from '../../navigation/createNavigationAdapter';
 import type {NavigationHost, NavigationHostListener, ScreenInstance} from '../../navigation/NavigationHost';
@@ -36,12 +37,20 @@ function startNavigation(listener: NavigationHostListener): void {
     events.registerNavigationButtonPressedListener(({componentId}) => listener.onCloseRequest(componentId));
 }
 
+function setRootLayout(root: Layout): Promise<unknown> {
+    // On iOS, `setRoot` leaves a presented modal on screen. Both commands are sent at once, so roots keep their order.
+    return Promise.all([
+        Platform.OS === 'ios' && Navigation.dismissAllModals({animations: {dismissModal: {exit: {enabled: false}}}}),
+        Navigation.setRoot({root}),
+    ]);
+}
+
 const nativeHost: NavigationHost = {
     start: startNavigation,
-    setRootScreen: screen => Navigation.setRoot({root: createStackLayout(screen)}),
+    setRootScreen: screen => setRootLayout(createStackLayout(screen)),
     setRootTabs: tabs =>
-        Navigation.setRoot({
-            root: {bottomTabs: {children: tabs.map(tab => createStackLayout(tab.screen, getTabOptions(tab.name)))}},
+        setRootLayout({
+            bottomTabs: {children: tabs.map(tab => createStackLayout(tab.screen, getTabOptions(tab.name)))},
         }),
     push: (stackRootId, screen) => Navigation.push(stackRootId, createScreenLayout(screen)),
     pop: screenId => Navigation.pop(screenId),
