@@ -1,8 +1,10 @@
 import {act, waitFor} from '@testing-library/react-native';
+import {memo, useState} from 'react';
 import {DAY_MS} from '../../src/domain/durations';
 import {OperationError} from '../../src/entities/OperationError';
 import {useDonation} from '../../src/hooks/useDonation';
 import {useDriverRoutes} from '../../src/hooks/useDriverRoutes';
+import {useLiveQuery} from '../../src/hooks/useLiveQuery';
 import {useOperation} from '../../src/hooks/useOperation';
 import {usePagedLiveQuery} from '../../src/hooks/usePagedLiveQuery';
 import {buildDonationQuery} from '../../src/services/queries/documentQueries';
@@ -19,6 +21,25 @@ function renderDataHook(useHook, options = {}) {
     }
     return {result, ...renderScreen(<HookHost />, {user: buildUser('donor'), ...options})};
 }
+
+test('useLiveQuery follows a changed query inside a memoized component', () => {
+    let selectDonation;
+    const Row = memo(function Row({donationId}) {
+        useLiveQuery(buildDonationQuery(donationId));
+        return null;
+    });
+    function List() {
+        const [donationId, setDonationId] = useState('first');
+        selectDonation = setDonationId;
+        return <Row donationId={donationId} />;
+    }
+    const {liveQueries} = renderScreen(<List />);
+    const retainQuery = jest.spyOn(liveQueries, 'retainQuery');
+
+    act(() => selectDonation('second'));
+
+    expect(retainQuery.mock.calls.map(([query]) => query.key)).toEqual(['donations/second']);
+});
 
 describe('useOperation', () => {
     const input = {donationId: 'donation'};

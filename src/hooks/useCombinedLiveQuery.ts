@@ -1,9 +1,10 @@
-import {useEffect, useEffectEvent, useMemo} from 'react';
+import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import type {Entity} from '../factories/createEntity';
 import type {LiveQuery} from '../services/LiveQuery';
 import type {QueryState} from '../stores/createLiveQueryStore';
+import {useRetainedQueries} from './useRetainedQueries';
 import {useServices} from './useServices';
 
 type CombinedQueryState<Item extends Entity> = Pick<QueryState<Item>, 'status' | 'items'>;
@@ -21,13 +22,7 @@ function combineStates<Item extends Entity>(states: QueryState<Item>[]): Combine
 /** Concatenates the results of `queries`. `items` is undefined until each has one; a denied query contributes none. */
 export function useCombinedLiveQuery<Item extends Entity>(queries: LiveQuery<Item>[]): CombinedQueryState<Item> {
     const {liveQueries} = useServices();
-    const retainQueries = useEffectEvent(() => queries.map(liveQueries.retainQuery));
-    const combinedKey = queries.map(query => query.key).join();
-
-    useEffect(() => {
-        const releaseFunctions = retainQueries();
-        return () => releaseFunctions.forEach(releaseQuery => releaseQuery());
-    }, [combinedKey]);
+    useRetainedQueries(queries);
 
     const states = useStore(
         liveQueries.store,
