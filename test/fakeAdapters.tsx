@@ -77,6 +77,9 @@ function createFakeSharing() {
         async shareText(text: string) {
             sharedTexts.push(text);
         },
+        async deleteSharedFiles() {
+            sharedFiles.length = 0;
+        },
     };
 }
 

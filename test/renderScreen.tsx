@@ -6,6 +6,7 @@ import {UiProvider} from '../src/components/UiProvider';
 import {ServicesContext} from '../src/hooks/useServices';
 import {ScreenContext} from '../src/navigation/ScreenContext';
 import {INITIAL_QUERY_STATE} from '../src/stores/createLiveQueryStore';
+import {createQueryCache} from '../src/stores/createQueryCache';
 import {createQueueStorage} from '../src/stores/stopQueue/createQueueStorage';
 import {createStopQueue} from '../src/stores/stopQueue/createStopQueue';
 import {createMemoryStorage} from './createMemoryStorage';
@@ -37,6 +38,7 @@ export function renderScreen(screen: ReactElement, {user = null, queries = [], i
     const fakeServices = {
         adapters: createFakeAdapters(),
         callOperation: jest.fn().mockResolvedValue(null),
+        queryCache: createQueryCache(createMemoryStorage()),
         reconnect: jest.fn(),
         session: createStore(() => ({status: user ? 'ready' : 'signedOut', userId: user?.id ?? null, user})),
         connection: createStore(() => ({
@@ -54,7 +56,6 @@ export function renderScreen(screen: ReactElement, {user = null, queries = [], i
     fakeServices.stopQueue ??= createUnsentStopQueue(fakeServices);
     const navigation = {
         open: jest.fn(),
-        replace: jest.fn(),
         close: jest.fn(),
         selectTab: jest.fn(),
         setTitle: jest.fn(),

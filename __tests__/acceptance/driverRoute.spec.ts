@@ -4,7 +4,6 @@ import {
     completeNextStop,
     createDriverTeam,
     dragStopAbove,
-    expandStop,
     getStop,
     listScheduledNotifications,
     startRoute,
@@ -32,7 +31,6 @@ test('saves a valid drag and a move by button', async ({town, openApp}) => {
 
     await dragStopAbove(page, 3, 2);
     await expect(getStop(page, 2)).toContainText('Corner Market');
-    await expandStop(page, 1);
     await getStop(page, 1).getByRole('button', {name: 'Move down'}).click();
 
     await expect
@@ -81,7 +79,6 @@ test('hands a pickup back with a reason, and the organization keeps its claim', 
     const {donationId} = await assignPickup('bread');
     const page = await openApp(driver);
 
-    await expandStop(page, 1);
     await page.getByRole('button', {name: 'Hand back'}).click();
     await page.getByRole('radio', {name: 'Vehicle trouble'}).click();
     await page.getByRole('button', {name: 'Hand back pickup'}).click();
@@ -119,7 +116,6 @@ test('schedules a reminder for an upcoming pickup and cancels it when the stop g
     const page = await openApp(driver);
 
     await page.getByRole('tablist', {name: 'Route day'}).getByRole('tab').last().click();
-    await expandStop(page, 1);
     await expect(getVisibleText(page, '77 Canal Road')).toBeVisible();
     await expect
         .poll(() => listScheduledNotifications(page))

@@ -63,3 +63,14 @@ test('rejects with an Error that names the failure code', async () => {
 
     await expect(nativeLocation.getCurrentPosition()).rejects.toThrow('code=3');
 });
+
+test.each([
+    [undefined, true],
+    [{isSilent: true}, false],
+])('with the options %j, sets showLocationDialog to %s', (options, showLocationDialog) => {
+    Geolocation.getCurrentPosition.mockImplementation(() => {});
+
+    void nativeLocation.getCurrentPosition(options);
+
+    expect(Geolocation.getCurrentPosition.mock.lastCall[2]).toMatchObject({showLocationDialog});
+});

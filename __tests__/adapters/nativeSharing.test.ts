@@ -1,7 +1,9 @@
 import {File} from 'expo-file-system';
 import {shareAsync} from 'expo-sharing';
+import {createStore} from 'zustand/vanilla';
 
 import {nativeSharing} from '../../src/adapters/native/nativeSharing';
+import {watchSharedFileAccess} from '../../src/services/watchSharedFileAccess';
 
 jest.mock('expo-file-system', () => require('../../test/createFakeExpoFileSystem').createFakeExpoFileSystem());
 jest.mock('expo-sharing', () => ({shareAsync: jest.fn()}));
@@ -18,5 +20,19 @@ test('shares a file that holds the bytes, with its MIME type', async () => {
 test('replaces path and URI delimiters in the file name, and keeps accents', async () => {
     await nativeSharing.shareFile({...receipt, fileName: 'Café 24/7 #1?.pdf'});
 
-    expect(shareAsync.mock.lastCall[0]).toBe('file:///cache/Café-24-7-1-.pdf');
+    expect(shareAsync.mock.lastCall[0]).toBe('file:///cache/shared/Café-24-7-1-.pdf');
+});
+
+test.each([
+    ['ready', true],
+    ['signedOut', false],
+    ['needsRole', false],
+])('when the session becomes %s, a shared file exists: %s', async (status, expected) => {
+    const session = createStore(() => ({status: 'ready'}));
+    watchSharedFileAccess(session, nativeSharing);
+    await nativeSharing.shareFile(receipt);
+
+    session.setState({status});
+
+    expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(expected);
 });

@@ -2,13 +2,8 @@ import {buildRoutePlanInput} from '../../src/domain/buildRoutePlanInput';
 import {HOUR_MS, MINUTE_MS} from '../../src/domain/durations';
 import {formatPickupDeadline} from '../../src/domain/formatStop';
 import {listRouteSavings} from '../../src/domain/listRouteSavings';
-import {
-    getInitialRouteDate,
-    isStopWorkable,
-    listRemovedPickups,
-    listStopsSharingProof,
-    sortStops,
-} from '../../src/domain/routeStops';
+import {getInitialRouteDate, isStopWorkable, listStopsSharingProof, sortStops} from '../../src/domain/routeStops';
+import {listRemovedPickups, trackPickups} from '../../src/domain/trackPickups';
 import {buildDonation, buildRoute, buildStopPair} from '../../test/buildEntities';
 
 const NOW = Date.parse('2027-03-10T15:00:00Z');
@@ -59,9 +54,9 @@ test('sortStops puts stops that the order omits at the end', () => {
 });
 
 test('listRemovedPickups omits a finished pickup whose route is no longer listed', () => {
-    const previousRoute = buildRoute({stops: [finishStop(pickupA), pickupB, dropoffB]});
+    const knownPickups = trackPickups([], [buildRoute({stops: [finishStop(pickupA), pickupB, dropoffB]})]);
 
-    expect(listRemovedPickups([previousRoute], []).map(stop => stop.id)).toEqual([pickupB.id]);
+    expect(listRemovedPickups(knownPickups, []).map(stop => stop.id)).toEqual([pickupB.id]);
 });
 
 test.each([

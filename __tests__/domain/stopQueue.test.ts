@@ -2,6 +2,7 @@ import {listQueueProblems} from '../../src/domain/listQueueProblems';
 import {OperationError} from '../../src/entities/OperationError';
 import {buildRoute} from '../../test/buildEntities';
 import {buildJpeg, buildJpegSegment, buildPhotoInput} from '../../test/buildPhotoInput';
+import {countPendingEntries} from '../../test/client/countPendingEntries';
 import {createQueueFixture} from '../../test/client/createQueueFixture';
 import {createFakeFileStorage} from '../../test/createFakeFileStorage';
 import {createMemoryStorage} from '../../test/createMemoryStorage';
@@ -104,7 +105,7 @@ describe('adding an entry', () => {
         const result = queue.completeStops(route, [pickup], proof);
 
         await expect(result).rejects.toMatchObject({details: {userMessage: expect.stringContaining('Free up')}});
-        expect([storage.values.size, files.files.size, queue.getPendingCount()]).toEqual([0, 0, 0]);
+        expect([storage.values.size, files.files.size, countPendingEntries(queue)]).toEqual([0, 0, 0]);
     });
 });
 
@@ -177,14 +178,14 @@ describe('sending', () => {
 
         await queue.sendAll();
 
-        expect(queue.getPendingCount()).toBe(0);
+        expect(countPendingEntries(queue)).toBe(0);
     });
 
     test('rejects sendAll, and keeps the entry, when the server cannot be reached', async () => {
         const {queue} = await createQueueInBackoff();
 
         await expect(queue.sendAll()).rejects.toMatchObject({details: {code: 'unavailable'}});
-        expect(queue.getPendingCount()).toBe(1);
+        expect(countPendingEntries(queue)).toBe(1);
     });
 
     test('stops retrying at sign-out', async () => {
@@ -200,7 +201,7 @@ describe('sending', () => {
 
         await queue.dismissProblem(queue.store.getState().entries[0].id);
 
-        expect(queue.getPendingCount()).toBe(1);
+        expect(countPendingEntries(queue)).toBe(1);
     });
 });
 
@@ -247,7 +248,7 @@ describe('loading', () => {
 
         await jest.advanceTimersByTimeAsync(1_000);
 
-        expect(queue.getPendingCount()).toBe(3);
+        expect(countPendingEntries(queue)).toBe(3);
     });
 
     test('deletes only the photos that no entry of any account refers to', async () => {

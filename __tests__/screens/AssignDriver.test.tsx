@@ -40,11 +40,17 @@ function renderAssignDriver({
     });
 }
 
+function finishScheduleCheck() {
+    act(() => jest.advanceTimersByTime(0));
+}
+
 function chooseOption(name) {
     fireEvent.press(screen.getByRole('radio', {name}));
+    finishScheduleCheck();
 }
 
 function pressButton(name) {
+    finishScheduleCheck();
     return act(async () => fireEvent.press(screen.getByRole('button', {name})));
 }
 
@@ -105,6 +111,21 @@ test('warns only for the driver whose existing stop collides', () => {
     chooseOption(/Lena Fischer/);
 
     expect(screen.queryByText(/min late/)).toBeNull();
+});
+
+test('is busy until the schedule has been checked', () => {
+    renderAssignDriver({members: [diego]});
+
+    expect(screen.getByRole('button', {name: 'Assign to Diego Novak'})).toBeBusy();
+});
+
+test('does not check the schedule again when another driver’s route changes', () => {
+    const {emitItems} = renderAssignDriver({members: [diego]});
+    finishScheduleCheck();
+
+    emitItems(buildRoutesByDateQuery('org', TODAY), [buildRoute({driverId: 'lena', date: TODAY})]);
+
+    expect(screen.getByRole('button', {name: 'Assign to Diego Novak'})).not.toBeBusy();
 });
 
 test('does not submit the current driver and day again', () => {

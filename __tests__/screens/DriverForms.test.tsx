@@ -32,7 +32,7 @@ beforeEach(() => compressPhoto.mockResolvedValue(buildPhotoInput()));
 
 describe('Mark done', () => {
     function renderForm(stop, stops = [pickupA, dropoffA], options?) {
-        const form = <CompleteStopScreen routeId="route" stopIds={[stop.id]} />;
+        const form = <CompleteStopScreen routeId="route" stopId={stop.id} />;
         return renderDriverScreen(form, [buildTodayRoute(stops)], options);
     }
 
@@ -218,10 +218,17 @@ describe('Suggested order', () => {
             queries: [[buildRouteQuery('route'), [buildTodayRoute(stops, {status: 'planned'})]]],
         });
 
+        act(() => jest.runOnlyPendingTimers());
         await pressButton('Use this order');
 
         const [operation, {stopIds}] = callOperation.mock.lastCall;
         expect([operation, stopIds.slice(2)]).toEqual(['reorderStops', [dropoffA.id, dropoffB.id]]);
+    });
+
+    test('shows a busy state before the solver runs', async () => {
+        await renderDriverScreen(<SuggestOrderScreen routeId="route" />, [buildTodayRoute(stops, {status: 'planned'})]);
+
+        expect(screen.getByText('Finding the best order…')).toBeOnTheScreen();
     });
 
     test('offers nothing for a started route', async () => {

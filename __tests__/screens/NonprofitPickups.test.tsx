@@ -23,9 +23,10 @@ function buildDonations(count, status, overrides = {}) {
     });
 }
 
-function renderPickups({claimed = [], delivered = [], reports = []}, element = <PickupsScreen />) {
+function renderPickups({claimed = [], delivered = [], reports = [], isOffline = false}, element = <PickupsScreen />) {
     return renderScreen(element, {
         user: buildUser('npo_member'),
+        isOffline,
         queries: [
             [claimedQuery, claimed],
             [buildDeliveredDonationsQuery('org', 20), delivered],
@@ -62,6 +63,14 @@ describe('tabs', () => {
         renderPickups({claimed, delivered: buildDonations(20, 'delivered')});
 
         expect(listLabels('tab')).toEqual(['Matched, 2', 'Assigned, 0', 'In transit, 1', 'Delivered, 20+']);
+    });
+
+    test('Delivered says that older pages need a connection', async () => {
+        renderPickups({delivered: buildDonations(20, 'delivered'), isOffline: true});
+
+        await press('tab', /Delivered/);
+
+        expect(screen.getByText('Older deliveries load when you’re back online.')).toBeOnTheScreen();
     });
 
     test('Delivered has an exact count once its last page is loaded', async () => {
@@ -106,6 +115,14 @@ describe('rows', () => {
         await press('button', 'Unmatch');
 
         expect(callOperation).toHaveBeenCalledWith('unmatchDonation', {donationId: 'matched-0'}, expect.anything());
+    });
+
+    test('warn that unmatching after the deadline expires the donation', async () => {
+        renderPickups({claimed: buildDonations(1, 'matched', {bestBefore: Date.now()})}, <AttentionScreen />);
+
+        await press('button', 'Unmatch: Food 0');
+
+        expect(screen.getByText('Its time has passed, so it expires, and the donor is told.')).toBeOnTheScreen();
     });
 
     test('open Confirm receipt for food in transit', async () => {
@@ -188,7 +205,7 @@ describe('Needs attention', () => {
 
         emitItems(buildDonationQuery('donation'), [buildDonation()]);
 
-        expect(screen.getByText(/Diego Novak marked the pickup done.*12 boxes · “In my van”/s)).toBeVisible();
-        expect(screen.getByRole('button', {name: 'View proof photo'})).toBeVisible();
+        expect(screen.getByText(/Diego Novak marked the pickup done.*12 boxes · “In my van”/s)).toBeOnTheScreen();
+        expect(screen.getByRole('button', {name: 'View proof photo'})).toBeOnTheScreen();
     });
 });

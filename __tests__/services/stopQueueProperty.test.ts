@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {buildJpeg, buildJpegSegment, buildPhotoInput} from '../../test/buildPhotoInput';
+import {countPendingEntries} from '../../test/client/countPendingEntries';
 import {setUpDeviceTests} from '../../test/client/setUpDeviceTests';
 import {startDriverDay} from '../../test/client/startDriverDay';
 
@@ -56,7 +57,7 @@ async function runSteps(day, steps) {
 
 async function sendRemainingEntries({device}) {
     device.setOnline(true);
-    while (device.client.stopQueue.getPendingCount() > 0) {
+    while (countPendingEntries(device.client.stopQueue) > 0) {
         await Promise.allSettled([device.client.stopQueue.sendAll()]);
     }
 }

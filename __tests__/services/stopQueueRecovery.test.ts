@@ -1,5 +1,6 @@
 import {HOUR_MS} from '../../src/domain/durations';
 import {buildJpeg, buildJpegSegment, buildPhotoInput} from '../../test/buildPhotoInput';
+import {countPendingEntries} from '../../test/client/countPendingEntries';
 import {setUpDeviceTests} from '../../test/client/setUpDeviceTests';
 import {startDriverDay} from '../../test/client/startDriverDay';
 import {waitForState} from '../../test/client/waitForState';
@@ -200,7 +201,7 @@ test('syncs a day of 40 stops with photos that was done wholly offline', async (
     }
     await device.restart();
     await device.waitForRoutes();
-    expect(device.client.stopQueue.getPendingCount()).toBe(41);
+    expect(countPendingEntries(device.client.stopQueue)).toBe(41);
 
     device.setOnline(true);
     await device.waitForRequests(20);

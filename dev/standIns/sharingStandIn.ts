@@ -13,4 +13,6 @@ export const sharingStandIn: SharingAdapter = {
     async shareText(text) {
         createStoredList<string>(STAND_IN_KEYS.sharedTexts).appendItem(text);
     },
+    // A download belongs to the browser, so the page keeps no copy.
+    async deleteSharedFiles() {},
 };

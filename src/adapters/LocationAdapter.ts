@@ -8,6 +8,9 @@ export interface DevicePosition extends Coordinates {
 
 /** Foreground location only. */
 export interface LocationAdapter extends PermissionAdapter {
-    /** Rejects without the permission, with location services off, or after 15 s without a fix. */
-    getCurrentPosition(): Promise<DevicePosition>;
+    /**
+     * Rejects without the permission, with location services off, or after 15 s without a fix. Android first offers to
+     * turn location services on, unless `isSilent` is set.
+     */
+    getCurrentPosition(options?: {isSilent: boolean}): Promise<DevicePosition>;
 }

@@ -1,10 +1,11 @@
-import {DateTime} from 'luxon';
 import type {Donation} from '../entities/Donation';
 import type {EpochMs, IsoDate} from '../entities/fields';
 import {LIMITS} from '../entities/limits';
 import type {Organization} from '../entities/Organization';
 import type {Stop} from '../entities/Route';
 import {buildRoutePlanInput, type PlannableStop} from './buildRoutePlanInput';
+import {getRouteStartTime} from './routeDates';
+import {estimateSchedule} from './routePlanning/estimateSchedule';
 import {suggestStopOrder} from './routePlanning/suggestStopOrder';
 
 export type ScheduleConflict =
@@ -14,7 +15,7 @@ export type ScheduleConflict =
     /** Every window can be met, but not with the new stops appended. */
     | {type: 'reorder_required'};
 
-interface ProposedAssignment {
+export interface ProposedAssignment {
     date: IsoDate;
     donations: readonly Donation[];
     /** The stops that the driver already has on `date`, finished ones included. */
@@ -48,10 +49,12 @@ export function findScheduleConflict(
         return {type: 'route_full'};
     }
 
-    const startTime = Math.max(now, DateTime.fromISO(date, {zone: timeZone}).toMillis());
-    const input = buildRoutePlanInput(stops, address, startTime);
+    const input = buildRoutePlanInput(stops, address, getRouteStartTime(date, timeZone, now));
+    if (estimateSchedule(input).lateMinutes === 0) {
+        return null;
+    }
     // The solver ranks the cold limit above lateness, so with it the best order could miss a window that can be met.
-    const {currentSchedule, suggestedSchedule} = suggestStopOrder({
+    const {suggestedSchedule} = suggestStopOrder({
         ...input,
         stops: input.stops.map(stop => ({...stop, isCold: false})),
     });
@@ -65,5 +68,5 @@ export function findScheduleConflict(
         const {lateMinutes} = latestEstimate;
         return {type: 'late', title: latestStop.donation.title, lateMinutes, latePickupCount: lateEstimates.length};
     }
-    return currentSchedule.lateMinutes > 0 ? {type: 'reorder_required'} : null;
+    return {type: 'reorder_required'};
 }

@@ -37,9 +37,12 @@ export function formatPickupDeadline(stop: Stop, now: EpochMs): string {
     return `by ${formatTime(windowEnd, timeZone)}${daySuffix}`;
 }
 
-/** "Picked up 4:22 PM" */
-export function formatStopOutcome({kind, status, doneAt}: Pick<Stop, 'kind' | 'status' | 'doneAt'>): string {
+/** "Picked up 4:22 PM", in `timeZone` or else in the device's. */
+export function formatStopOutcome(
+    {kind, status, doneAt}: Pick<Stop, 'kind' | 'status' | 'doneAt'>,
+    timeZone?: string,
+): string {
     const doneLabel = kind === 'pickup' ? 'Picked up' : 'Delivered';
     const label = status === 'failed' ? 'Issue reported' : doneLabel;
-    return doneAt === null ? label : `${label} ${formatTime(doneAt)}`;
+    return doneAt === null ? label : `${label} ${formatTime(doneAt, timeZone)}`;
 }

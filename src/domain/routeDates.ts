@@ -29,6 +29,11 @@ export function listRouteDates(window: PickupWindow, timeZone: string, now: Epoc
     return dates;
 }
 
+/** The earliest time at which a route on `date` can start. */
+export function getRouteStartTime(date: IsoDate, timeZone: string, now: EpochMs): EpochMs {
+    return Math.max(now, DateTime.fromISO(date, {zone: timeZone}).toMillis());
+}
+
 export function buildRouteId(orgId: string, driverId: string, date: IsoDate): string {
     return `${orgId}_${driverId}_${date}`;
 }

@@ -7,6 +7,10 @@ export function isStopPending(stop: Stop): boolean {
     return stop.status === 'pending';
 }
 
+export function countPendingStops(routes: readonly Route[], date: IsoDate): number {
+    return routes.find(route => route.date === date)?.stops.filter(isStopPending).length ?? 0;
+}
+
 /** Stops may be finished in any order, except that a dropoff waits for its pickup. */
 export function isStopWorkable(stop: Stop, stops: readonly Stop[]): boolean {
     const isPickupPending = stops.some(
@@ -48,14 +52,6 @@ export function calculateRouteDistanceKm(origin: Coordinates, stops: readonly St
         (sum, stop, index) => sum + calculateDistanceKm(stops[index - 1]?.address ?? origin, stop.address),
         0,
     );
-}
-
-/** The pickups that were pending in `previousRoutes` and whose stop is on none of `routes`. */
-export function listRemovedPickups(previousRoutes: readonly Route[], routes: readonly Route[]): Stop[] {
-    const stopIds = new Set(routes.flatMap(route => route.stops.map(stop => stop.id)));
-    return previousRoutes
-        .flatMap(route => route.stops)
-        .filter(stop => stop.kind === 'pickup' && isStopPending(stop) && !stopIds.has(stop.id));
 }
 
 /**

@@ -1,17 +1,14 @@
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import {applyQueueEntries, listDetachedStops, type DetachedStop, type DriverRoute} from '../domain/applyQueueEntries';
-import {DEVICE_TIME_ZONE} from '../domain/formatTime';
-import {toIsoDate} from '../domain/routeDates';
 import {selectCurrentRoutes} from '../domain/selectCurrentRoutes';
 import type {IsoDate} from '../entities/fields';
 import {buildDriverRoutesQuery} from '../services/queries/driverRoutesQuery';
 import type {QueryStatus} from '../stores/createLiveQueryStore';
 import {useCurrentUser} from './useCurrentUser';
 import {useLiveQuery} from './useLiveQuery';
-import {useNow} from './useNow';
-import {useOrganization} from './useOrganization';
 import {useServices} from './useServices';
+import {useToday} from './useToday';
 
 export interface DriverRoutesState {
     status: QueryStatus;
@@ -30,7 +27,7 @@ export function useDriverRoutes(): DriverRoutesState {
     const entries = useStore(store, state => state.entries);
     // Before the entries are loaded, a queued stop would show as pending.
     const isQueueLoading = useStore(store, state => !state.isLoaded && state.lastError === null);
-    const today = toIsoDate(useNow(), useOrganization().item?.timeZone ?? DEVICE_TIME_ZONE);
+    const today = useToday();
 
     return useMemo(() => {
         if (!items || isQueueLoading) {

@@ -10,9 +10,9 @@ import {createOperationCaller, type CallOperation} from './createOperationCaller
 
 /** The app's access to the server. It imports nothing from React Native, so benchmarks and tests run it in Node. */
 export function createDataServices(firebase: FirebaseClient, cacheStorage: AsyncStorage) {
-    const cache = createQueryCache(cacheStorage);
-    const liveQueries = createLiveQueryStore(firebase.firestore, cache);
-    const session = createSessionStore(firebase.auth, liveQueries, cache);
+    const queryCache = createQueryCache(cacheStorage);
+    const liveQueries = createLiveQueryStore(firebase.firestore, queryCache);
+    const session = createSessionStore(firebase.auth, liveQueries, queryCache);
     const connection = createConnectionStore(session, liveQueries);
     const sendOperation = createOperationCaller(firebase, () => connection.getState().isNetworkConnected);
 
@@ -38,7 +38,7 @@ export function createDataServices(firebase: FirebaseClient, cacheStorage: Async
             throw error;
         });
 
-    return {firebase, liveQueries, session, connection, callOperation, reconnect, setNetworkConnected};
+    return {firebase, queryCache, liveQueries, session, connection, callOperation, reconnect, setNetworkConnected};
 }
 
 export type DataServices = ReturnType<typeof createDataServices>;

@@ -6,6 +6,7 @@ import type {ServerRoutesStore} from '../stores/createServerRoutesStore';
 import type {SessionStore} from '../stores/createSessionStore';
 import type {StopQueue} from '../stores/stopQueue/createStopQueue';
 import {createTaskQueue} from '../utils/createTaskQueue';
+import {logFailure} from '../utils/logFailure';
 
 /** Keeps the device's scheduled notifications equal to the signed-in driver's pending pickups. */
 export function createPickupReminders(
@@ -15,7 +16,7 @@ export function createPickupReminders(
     notifications: LocalNotificationAdapter,
 ) {
     const enqueueTask = createTaskQueue();
-    let waitingSync: Promise<void> | undefined;
+    let waitingSync: Promise<unknown> | undefined;
     // The system does not list a reminder that it has shown, and that one is also removed when its stop goes.
     let previousIds = new Set<string>();
 
@@ -50,11 +51,14 @@ export function createPickupReminders(
     }
 
     /** Never rejects. Calls that arrive while an update waits share it. */
-    function syncReminders(): Promise<void> {
-        waitingSync ??= enqueueTask(() => {
-            waitingSync = undefined;
-            return updateNotifications();
-        }).catch((error: unknown) => console.warn(`Pickup reminders were not updated: error=${String(error)}`));
+    function syncReminders(): Promise<unknown> {
+        waitingSync ??= logFailure(
+            'syncReminders',
+            enqueueTask(() => {
+                waitingSync = undefined;
+                return updateNotifications();
+            }),
+        );
         return waitingSync;
     }
 

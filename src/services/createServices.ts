@@ -8,6 +8,8 @@ import {createFirebaseClient} from './createFirebaseClient';
 import {createRecordService} from './createRecordService';
 import {createNotificationService} from './notifications/createNotificationService';
 import {subscribeToDeviceEvents} from './subscribeToDeviceEvents';
+import {watchDonorDataAccess} from './watchDonorDataAccess';
+import {watchSharedFileAccess} from './watchSharedFileAccess';
 
 /** Creates the stores and services that all screens share, and connects them to the device's events. */
 export function createServices(adapters: Adapters, config: AppConfig) {
@@ -19,6 +21,8 @@ export function createServices(adapters: Adapters, config: AppConfig) {
     const records = createRecordService(firebase.firestore);
 
     subscribeToDeviceEvents(dataServices, driverServices);
+    watchDonorDataAccess(dataServices);
+    watchSharedFileAccess(dataServices.session, adapters.sharing);
 
     return {...dataServices, stopQueue: driverServices.stopQueue, account, notifications, records, adapters};
 }

@@ -15,6 +15,8 @@ export interface CacheEntry {
     updatedAt: EpochMs;
 }
 
+type EntryPredicate = (entry: CacheEntry) => boolean;
+
 const storedEntrySchema = z.object({
     version: z.literal(CACHE_FORMAT_VERSION),
     items: z.array(z.looseObject({id: z.string()})),
@@ -49,9 +51,18 @@ export function createQueryCache(storage: AsyncStorage) {
         return parseStoredJson(storedEntrySchema, await storage.getItem(key));
     }
 
-    async function removeEntryIfOld(key: string, now: EpochMs) {
-        if (((await readEntry(key))?.updatedAt ?? 0) < now - MAX_ENTRY_AGE_MS) {
-            await storage.removeItem(key);
+    /** Removes each entry with a selected key that is obsolete or unreadable. */
+    async function removeEntries(isKeySelected: (key: string) => boolean, isObsolete: EntryPredicate) {
+        // One task per key, so that a screen's read does not wait for the whole cleanup.
+        for (const key of (await runTask(() => storage.getAllKeys())) ?? []) {
+            if (key !== OWNER_KEY && isKeySelected(key)) {
+                await runTask(async () => {
+                    const entry = await readEntry(key);
+                    if (!entry || isObsolete(entry)) {
+                        await storage.removeItem(key);
+                    }
+                });
+            }
         }
     }
 
@@ -73,18 +84,18 @@ export function createQueryCache(storage: AsyncStorage) {
 
         removeEntry: (key: string) => runTask(() => storage.removeItem(key)),
 
+        removeEntries,
+
         /** Keeps the cache from growing with the number of details that were ever opened. It runs once a day at most. */
         async removeOldEntries(now: EpochMs, isKeyInUse: (key: string) => boolean) {
             if (now - lastCleanupAt < DAY_MS) {
                 return;
             }
             lastCleanupAt = now;
-            // One task per key, so that a screen's read does not wait for the whole cleanup.
-            for (const key of (await runTask(() => storage.getAllKeys())) ?? []) {
-                if (key !== OWNER_KEY && !isKeyInUse(key)) {
-                    await runTask(() => removeEntryIfOld(key, now));
-                }
-            }
+            await removeEntries(
+                key => !isKeyInUse(key),
+                entry => entry.updatedAt < now - MAX_ENTRY_AGE_MS,
+            );
         },
     };
 }

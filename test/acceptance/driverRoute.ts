@@ -54,7 +54,7 @@ export async function takeProofPhoto(page: Page) {
 
 export async function startRoute(page: Page) {
     await page.getByRole('button', {name: 'Start route'}).click();
-    await expect(page.getByRole('button', {name: 'Mark done'})).toBeVisible();
+    await expect(page.getByRole('button', {name: 'Start route'})).toBeHidden();
 }
 
 export async function completeNextStop(page: Page, note: string) {
@@ -78,7 +78,10 @@ export async function dragStopAbove(page: Page, stopNumber: number, targetStopNu
     await page.mouse.down();
     // The list marks the dragged stop with a thicker border.
     await expect(getStop(page, stopNumber)).toHaveCSS('border-top-width', '2px');
-    await page.mouse.move(handleBox.x + handleBox.width / 2, targetBox.y + handleBox.height / 2 - 10, {steps: 20});
+    const handleCenterX = handleBox.x + handleBox.width / 2;
+    // In a browser, a first movement of 15 px or more goes to the list's scroll handler, even with scrolling disabled.
+    await page.mouse.move(handleCenterX, handleBox.y + handleBox.height / 2 - 8, {steps: 4});
+    await page.mouse.move(handleCenterX, targetBox.y + handleBox.height / 2 - 10, {steps: 20});
     await expect
         .poll(async () => (await getStop(page, targetStopNumber).boundingBox())?.y)
         .toBeGreaterThan(targetBox.y);

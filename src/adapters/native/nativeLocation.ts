@@ -34,7 +34,7 @@ async function requestPermission(): Promise<PermissionStatus> {
     return results.includes(RESULTS.GRANTED) ? 'granted' : 'denied';
 }
 
-function getCurrentPosition(): Promise<DevicePosition> {
+function getCurrentPosition({isSilent} = {isSilent: false}): Promise<DevicePosition> {
     return new Promise((resolve, reject) => {
         Geolocation.getCurrentPosition(
             ({coords}) => resolve({lat: coords.latitude, lng: coords.longitude, accuracyMeters: coords.accuracy}),
@@ -43,6 +43,9 @@ function getCurrentPosition(): Promise<DevicePosition> {
                 accuracy: {android: 'high', ios: 'nearestTenMeters'},
                 timeout: POSITION_TIMEOUT_MS,
                 maximumAge: MAX_POSITION_AGE_MS,
+                showLocationDialog: !isSilent,
+                // Android would otherwise refuse a user who has GPS on and Google's location accuracy off.
+                forceRequestLocation: true,
             },
         );
     });

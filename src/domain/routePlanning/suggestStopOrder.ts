@@ -4,7 +4,7 @@ import type {PlanningStop, RoutePlanInput, StopOrderSuggestion} from './RoutePla
 import {searchTour} from './searchTour';
 import {buildTourProblem, type Tour} from './TourProblem';
 
-export const MAX_PLANNING_STOP_COUNT = 100;
+const MAX_PLANNING_STOP_COUNT = 100;
 
 function assertValidStops(stops: readonly PlanningStop[]): void {
     if (stops.length > MAX_PLANNING_STOP_COUNT) {

@@ -16,7 +16,7 @@ export function CancellationNotice({detail, note}: {detail: DonationDetail; note
     }
     const answerActions = {
         action: {label: 'Accept', onPress: () => void acceptCancellation(donation).then(isDone => isDone && close())},
-        secondaryAction: {label: 'Keep the pickup', onPress: () => void declineCancellation(donation)},
+        secondaryAction: {label: 'Keep pickup', onPress: () => void declineCancellation(donation)},
     };
     return (
         <Notice

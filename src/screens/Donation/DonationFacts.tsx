@@ -1,23 +1,9 @@
 import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
-import {formatQuantity, formatTemperature, formatWeight} from '../../domain/formatQuantity';
+import {formatMeasurement} from '../../domain/formatMeasurement';
 import {formatDayAndTime, formatWindow} from '../../domain/formatTime';
 import {ALLERGEN_LABELS, CATEGORY_LABELS} from '../../domain/labels';
-import type {QuantityUnit} from '../../entities/Donation';
-import type {Measurement} from '../../entities/Measurement';
-import type {UnitSystem} from '../../entities/User';
 import type {DonationDetail} from './useDonationDetail';
-
-function formatMeasurement(measurement: Measurement | null, unit: QuantityUnit, unitSystem: UnitSystem): string {
-    const {quantity = null, weightKg = null, temperatureC = null} = measurement ?? {};
-    return [
-        quantity !== null && formatQuantity(quantity, unit, unitSystem),
-        weightKg !== null && formatWeight(weightKg, unitSystem),
-        temperatureC !== null && formatTemperature(temperatureC, unitSystem),
-    ]
-        .filter(Boolean)
-        .join(' · ');
-}
 
 export function DonationFacts({detail: {donation, user, now}}: {detail: DonationDetail}) {
     const {unitSystem} = user.preferences;

@@ -16,10 +16,10 @@ import {StopSummary} from './StopSummary';
 import {useCompletionForm} from './useCompletionForm';
 import type {RouteStop} from './useRouteStop';
 
-export function CompleteStopScreen({routeId, stopIds}: {routeId: string; stopIds: string[]}) {
+export function CompleteStopScreen({routeId, stopId}: {routeId: string; stopId: string}) {
     return (
         <StopLoader
-            isMatch={(stop, route) => route.id === routeId && stopIds.includes(stop.id)}
+            isMatch={(stop, route) => route.id === routeId && stop.id === stopId}
             renderForm={routeStop => <CompletionForm {...routeStop} />}
         />
     );

@@ -9,7 +9,7 @@ import {Text} from '../../components/Text';
 import {useConfirm} from '../../components/useConfirm';
 import {formatCount} from '../../domain/formatQuantity';
 import {formatDate} from '../../domain/formatTime';
-import {isStopPending} from '../../domain/routeStops';
+import {countPendingStops} from '../../domain/routeStops';
 import type {IsoDate} from '../../entities/fields';
 import {useDriverRoutes} from '../../hooks/useDriverRoutes';
 import {useAppTheme} from '../../styles/theme';
@@ -24,8 +24,7 @@ export function DaysOffScreen() {
     const {routes = [], today} = useDriverRoutes();
     const {status, daysOff, setDayOff} = useDaysOff();
     const upcomingDaysOff = daysOff?.filter(date => date >= today);
-    const countStops = (date: IsoDate) =>
-        routes.find(route => route.date === date)?.stops.filter(isStopPending).length ?? 0;
+    const countStops = (date: IsoDate) => countPendingStops(routes, date);
     const datesWithStops = routes.map(route => route.date).filter(date => date >= today && countStops(date) > 0);
 
     async function toggleDayOff(date: IsoDate) {

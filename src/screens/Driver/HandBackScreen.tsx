@@ -9,9 +9,10 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {ConnectionBanner} from '../shared/ConnectionBanner';
 import {useOperationForm} from '../shared/useOperationForm';
 import {useExternalLinks} from '../shared/useExternalLinks';
-import {ReasonFields, useReasonForm} from './ReasonFields';
+import {ReasonFields} from './ReasonFields';
 import {StopLoader} from './StopLoader';
 import {StopSummary} from './StopSummary';
+import {useReasonForm} from './useReasonForm';
 
 export function HandBackScreen({donationId}: {donationId: string}) {
     return (

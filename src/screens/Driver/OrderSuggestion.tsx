@@ -1,15 +1,12 @@
-import {DateTime} from 'luxon';
-import {useMemo, useState} from 'react';
 import {FlatList} from 'react-native';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {SectionHeader} from '../../components/SectionHeader';
+import {Spinner} from '../../components/Spinner';
 import {Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/useToast';
-import {buildRoutePlanInput} from '../../domain/buildRoutePlanInput';
-import {suggestStopOrder} from '../../domain/routePlanning/suggestStopOrder';
 import {sortStops} from '../../domain/routeStops';
 import type {Organization} from '../../entities/Organization';
 import type {Route} from '../../entities/Route';
@@ -20,34 +17,43 @@ import {ConnectionBanner} from '../shared/ConnectionBanner';
 import {ArrivalRow} from './ArrivalRow';
 import {RouteMap} from './RouteMap';
 import {SavingCard} from './SavingCard';
+import {useOrderSuggestion} from './useOrderSuggestion';
 
 export function OrderSuggestion({route, organization}: {route: Route; organization: Organization}) {
     const {close} = useNavigation();
     const showToast = useToast();
     const {run, isPending, error} = useOperation('reorderStops');
-    // Fixed, so that the order does not change while the user reads it.
-    const [openedAt] = useState(Date.now);
-    const {address, timeZone} = organization;
+    const suggestion = useOrderSuggestion(route, organization);
 
-    const {suggestion, stops} = useMemo(() => {
-        const startTime = Math.max(openedAt, DateTime.fromISO(route.date, {zone: timeZone}).toMillis());
-        const result = suggestStopOrder(buildRoutePlanInput(route.stops, address, startTime));
-        return {suggestion: result, stops: sortStops(route.stops, result.stopIds)};
-    }, [route.stops, route.date, address, timeZone, openedAt]);
-
-    async function applySuggestion() {
-        const outcome = await run({routeId: route.id, stopIds: suggestion.stopIds});
+    async function applyOrder(stopIds: string[]) {
+        const outcome = await run({routeId: route.id, stopIds});
         if (outcome.status === 'succeeded') {
             showToast('Order updated');
             close();
         }
     }
 
+    if (!suggestion) {
+        return (
+            <Screen isScrollable banner={<ConnectionBanner />}>
+                <Spinner size="large" />
+                <Text tone="secondary" isCentered>
+                    Finding the best order…
+                </Text>
+            </Screen>
+        );
+    }
+
+    const stops = sortStops(route.stops, suggestion.stopIds);
     const footer =
         suggestion.isImprovement || isPending ? (
             <>
                 {error && <Notice tone="error" message={error.details.userMessage} />}
-                <Button label="Use this order" isLoading={isPending} onPress={() => void applySuggestion()} />
+                <Button
+                    label="Use this order"
+                    isLoading={isPending}
+                    onPress={() => void applyOrder(suggestion.stopIds)}
+                />
                 <Button label="Keep current order" variant="secondaryText" isCompact onPress={close} />
             </>
         ) : (

@@ -1,25 +1,26 @@
 import {Notice} from '../../components/Notice';
 import {formatDate} from '../../domain/formatTime';
 import {isStopPending} from '../../domain/routeStops';
+import type {KnownPickup} from '../../domain/trackPickups';
 import type {IsoDate} from '../../entities/fields';
-import type {Route, Stop} from '../../entities/Route';
+import type {Route} from '../../entities/Route';
 
 interface RemovedPickupsNoticeProps {
-    pickups: Stop[];
+    pickups: KnownPickup[];
     routes: Route[];
     today: IsoDate;
     onDismiss: () => void;
 }
 
 export function RemovedPickupsNotice({pickups, routes, today, onDismiss}: RemovedPickupsNoticeProps) {
-    function describeRemoval({donationId, donation, name}: Stop): string {
+    function describeRemoval({donationId, title, donorName}: KnownPickup): string {
         // A pickup that moves to another day, or is assigned again, gets a new stop.
         const newRoute = routes.find(route =>
             route.stops.some(stop => stop.donationId === donationId && isStopPending(stop)),
         );
         return newRoute
-            ? `${donation.title} at ${name} is now on your route for ${formatDate(newRoute.date, today)}.`
-            : `You no longer need to pick up ${donation.title} at ${name}.`;
+            ? `${title} at ${donorName} is now on your route for ${formatDate(newRoute.date, today)}.`
+            : `You no longer need to pick up ${title} at ${donorName}.`;
     }
 
     if (pickups.length === 0) {

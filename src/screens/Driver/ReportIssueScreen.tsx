@@ -4,10 +4,11 @@ import {DROPOFF_ISSUE_REASONS, type IssueReason, PICKUP_ISSUE_REASONS} from '../
 import type {StopKind} from '../../entities/Route';
 import {useStopQueue} from '../../hooks/useStopQueue';
 import {ConnectionBanner} from '../shared/ConnectionBanner';
-import {ReasonFields, useReasonForm} from './ReasonFields';
+import {ReasonFields} from './ReasonFields';
 import {StopLoader} from './StopLoader';
 import {StopSummary} from './StopSummary';
 import {useQueuedForm} from './useQueuedForm';
+import {useReasonForm} from './useReasonForm';
 import type {RouteStop} from './useRouteStop';
 
 const REASONS: Record<StopKind, readonly IssueReason[]> = {

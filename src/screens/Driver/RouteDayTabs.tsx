@@ -2,7 +2,7 @@ import {Notice} from '../../components/Notice';
 import {Tabs} from '../../components/Tabs';
 import {formatCount} from '../../domain/formatQuantity';
 import {formatDate} from '../../domain/formatTime';
-import {isStopPending} from '../../domain/routeStops';
+import {countPendingStops} from '../../domain/routeStops';
 import type {IsoDate} from '../../entities/fields';
 import type {Route} from '../../entities/Route';
 
@@ -16,9 +16,7 @@ interface RouteDayTabsProps {
 /** Switches between today and the other days that have a route, and points out an unfinished earlier one. */
 export function RouteDayTabs({routes, date, today, onChange}: RouteDayTabsProps) {
     const dates = [...new Set([today, ...routes.map(route => route.date)])].sort();
-    const countPendingStops = (routeDate: IsoDate) =>
-        routes.find(route => route.date === routeDate)?.stops.filter(isStopPending).length ?? 0;
-    const overdueDate = dates.find(routeDate => routeDate < today && countPendingStops(routeDate) > 0);
+    const overdueDate = dates.find(routeDate => routeDate < today && countPendingStops(routes, routeDate) > 0);
 
     if (dates.length === 1) {
         return null;
@@ -30,7 +28,7 @@ export function RouteDayTabs({routes, date, today, onChange}: RouteDayTabsProps)
                 options={dates.map(value => ({
                     value,
                     label: formatDate(value, today),
-                    count: countPendingStops(value) || undefined,
+                    count: countPendingStops(routes, value) || undefined,
                 }))}
                 value={date}
                 onChange={onChange}
@@ -39,7 +37,7 @@ export function RouteDayTabs({routes, date, today, onChange}: RouteDayTabsProps)
                 <Notice
                     tone="warning"
                     icon="history"
-                    message={`An earlier route has ${formatCount(countPendingStops(overdueDate), 'stop')} left. Finish up or report an issue, so your team knows.`}
+                    message={`An earlier route has ${formatCount(countPendingStops(routes, overdueDate), 'stop')} left. Finish up or report an issue, so your team knows.`}
                     action={
                         overdueDate === date ? undefined : {label: 'Show route', onPress: () => onChange(overdueDate)}
                     }

@@ -48,7 +48,7 @@ export function StopActions({routeId, stop, isWorkable, isPrimary}: StopActionsP
                         label="Mark done"
                         icon="camera"
                         variant={isPrimary ? 'primary' : 'tonal'}
-                        onPress={() => open('Driver/CompleteStop', {routeId, stopIds: [stop.id]})}
+                        onPress={() => open('Driver/CompleteStop', {routeId, stopId: stop.id})}
                     />
                     <Row gap="xs" shouldWrap>
                         <Button

@@ -41,6 +41,12 @@ export const StopCard = memo(function StopCard(props: StopCardProps) {
     // A failed pickup is no longer the driver's donation, so the driver cannot read it.
     const hasDetails = !(stop.kind === 'pickup' && stop.status === 'failed');
 
+    function moveToIndex(toIndex: number) {
+        // The first stop is expanded by default, and its buttons must stay under the finger when it moves down.
+        onExpandedChange(stop, true);
+        onMove?.(index, toIndex);
+    }
+
     return (
         <Card testID={`stop-${index + 1}`} isHighlighted={isNext || props.isDragging} contentStyle={styles.content}>
             <View style={styles.headerRow}>
@@ -78,14 +84,13 @@ export const StopCard = memo(function StopCard(props: StopCardProps) {
             {isExpanded && isPending && (
                 <Stack gap="sm" style={styles.body}>
                     <StopDetails stop={stop} donation={donation} />
-                    <StopActions routeId={routeId} stop={stop} isWorkable={props.isWorkable} isPrimary={isNext} />
-                    {onMove && (
-                        <MoveButtons
-                            index={index}
-                            stopCount={props.stopCount}
-                            onMove={toIndex => onMove(index, toIndex)}
-                        />
-                    )}
+                    <StopActions
+                        routeId={routeId}
+                        stop={stop}
+                        isWorkable={props.isWorkable}
+                        isPrimary={isNext && !onMove}
+                    />
+                    {onMove && <MoveButtons index={index} stopCount={props.stopCount} onMove={moveToIndex} />}
                 </Stack>
             )}
             {isExpanded && !isPending && (

@@ -43,7 +43,7 @@ export function CompactStopHeader({
                     <Text variant="caption" tone="secondary" numberOfLines={2}>
                         {isPending
                             ? `${STOP_KIND_LABELS[stop.kind]} · ${stop.donation.title}`
-                            : formatStopOutcome(stop)}
+                            : formatStopOutcome(stop, stop.donation.timeZone)}
                     </Text>
                     {isPending && stop.kind === 'pickup' && (
                         <Text variant="captionStrong" tone={isLate ? 'error' : 'primary'}>

@@ -13,11 +13,10 @@ import {screenStyles} from '../../styles/screenStyles';
 import {spacing} from '../../styles/tokens';
 import {SpringBack} from './SpringBack';
 import {StopCard} from './StopCard';
+import {useDragActivation} from './useDragActivation';
 import {useScrollToNextStop} from './useScrollToNextStop';
 import {useStopOrder} from './useStopOrder';
 
-/** The pan gesture must activate after scrolling does, and before it once a stop is held. */
-const PAN_ACTIVATION_DISTANCES = {idle: 24, dragging: 1};
 const DROP_ANIMATION_CONFIG = {stiffness: 400, damping: 30, mass: 0.5, energyThreshold: 1e-4};
 const MIN_HIDDEN_STOP_COUNT = 2;
 
@@ -33,10 +32,9 @@ export function StopList({route, renderHeader, footer}: StopListProps) {
     const {items: donations} = useLiveQuery(buildDriverDonationsQuery(route.orgId, route.driverId));
     const [expansionsByKey, setExpansionsByKey] = useState<Record<string, boolean>>({});
     const [isHistoryVisible, setIsHistoryVisible] = useState(false);
-    const [isDragging, setIsDragging] = useState(false);
     const isPlanned = route.status === 'planned';
-    // A planned route starts collapsed, so that its whole order is visible and a drag is short.
-    const nextIndex = isPlanned ? -1 : stops.findIndex(isStopPending);
+    const {activationDistance, beginDrag, endDrag} = useDragActivation(stops, isPlanned);
+    const nextIndex = stops.findIndex(isStopPending);
     // Only the latest finished stop stays above the next one, which is therefore on screen all day.
     const hiddenCount = !isHistoryVisible && nextIndex - 1 >= MIN_HIDDEN_STOP_COUNT ? nextIndex - 1 : 0;
     const hiddenQueuedCount = stops.slice(0, hiddenCount).filter(stop => stop.queuedEntryId).length;
@@ -83,13 +81,13 @@ export function StopList({route, renderHeader, footer}: StopListProps) {
             data={stops.slice(hiddenCount)}
             keyExtractor={stop => stop.id}
             renderItem={renderStop}
-            onDragBegin={() => setIsDragging(true)}
+            onDragBegin={beginDrag}
             onDragEnd={({from, to}) => {
-                setIsDragging(false);
+                endDrag();
                 moveStopToIndex(from, to);
             }}
             onScrollToIndexFailed={() => listRef.current?.scrollToOffset({offset: 0})}
-            activationDistance={PAN_ACTIVATION_DISTANCES[isDragging ? 'dragging' : 'idle']}
+            activationDistance={activationDistance}
             animationConfig={DROP_ANIMATION_CONFIG}
             containerStyle={screenStyles.fill}
             contentContainerStyle={[screenStyles.content, styles.content]}

@@ -8,7 +8,7 @@ import {SuggestOrderScreen} from './SuggestOrderScreen';
 
 export type DriverScreenProps = {
     'Driver/Route': NoProps;
-    'Driver/CompleteStop': {routeId: string; stopIds: string[]};
+    'Driver/CompleteStop': {routeId: string; stopId: string};
     'Driver/ReportIssue': {routeId: string; stopId: string};
     'Driver/HandBack': {donationId: string};
     'Driver/DaysOff': NoProps;

@@ -9,7 +9,7 @@ import type {Stop} from '../../entities/Route';
 import {useStopQueue} from '../../hooks/useStopQueue';
 import {compressPhoto} from '../../services/compressPhoto';
 import {useCameraPermission} from '../Photo/useCameraPermission';
-import {useMeasurementField} from '../shared/MeasurementFields';
+import {useMeasurementField} from '../shared/useMeasurementField';
 import {useQueuedForm} from './useQueuedForm';
 import type {RouteStop} from './useRouteStop';
 

@@ -1,17 +1,15 @@
 import {useState} from 'react';
-import {useToast} from '../../components/useToast';
 import type {IsoDate} from '../../entities/fields';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useLiveDocument} from '../../hooks/useLiveDocument';
-import {useOperation} from '../../hooks/useOperation';
 import {buildMemberQuery} from '../../services/queries/teamQueries';
+import {useOperationWithToast} from '../shared/useOperationWithToast';
 
 /** The driver's days off, sorted. A change shows at once, and is undone if the server refuses it. */
 export function useDaysOff() {
-    const showToast = useToast();
     const {id, orgId} = useCurrentUser();
     const {status, item: member} = useLiveDocument(orgId === null ? null : buildMemberQuery(orgId, id));
-    const {run} = useOperation('setDayOff');
+    const {run} = useOperationWithToast('setDayOff');
     const [changesByDate, setChangesByDate] = useState<Record<IsoDate, boolean>>({});
     const [savingDates, setSavingDates] = useState<IsoDate[]>([]);
 
@@ -22,11 +20,10 @@ export function useDaysOff() {
         }
         setSavingDates(dates => [...dates, date]);
         setChangesByDate(changes => ({...changes, [date]: isDayOff}));
-        const outcome = await run({date, isDayOff});
+        const isSaved = await run({date, isDayOff});
         setSavingDates(dates => dates.filter(savingDate => savingDate !== date));
-        if (outcome.status === 'failed') {
+        if (!isSaved) {
             setChangesByDate(({[date]: _refusedChange, ...changes}) => changes);
-            showToast(outcome.error.details.userMessage, {tone: 'error'});
         }
     }
 

@@ -1,16 +1,33 @@
-import {useState} from 'react';
-import {listRemovedPickups} from '../../domain/routeStops';
-import type {Route, Stop} from '../../entities/Route';
+import isDeepEqual from 'fast-deep-equal';
+import {useEffect, useState} from 'react';
+import {listRemovedPickups, trackPickups, type KnownPickup} from '../../domain/trackPickups';
+import type {Route} from '../../entities/Route';
+import {useServices} from '../../hooks/useServices';
 
-/** Collects the pickups that leave `routes`, such as between the cached routes and the server's, until dismissed. */
+const CACHE_KEY = 'knownPickups';
+
+/** The pickups that have left `routes`, until dismissed. The known pickups are cached, so they outlast a restart. */
 export function useRemovedPickups(routes: Route[] | undefined) {
-    const [previousRoutes, setPreviousRoutes] = useState(routes);
-    const [removedPickups, setRemovedPickups] = useState<Stop[]>([]);
+    const {queryCache} = useServices();
+    const [knownPickups, setKnownPickups] = useState<KnownPickup[]>();
 
-    if (routes && routes !== previousRoutes) {
-        setPreviousRoutes(routes);
-        setRemovedPickups([...removedPickups, ...listRemovedPickups(previousRoutes ?? [], routes)]);
+    const trackedPickups = knownPickups && routes ? trackPickups(knownPickups, routes) : knownPickups;
+    if (!isDeepEqual(trackedPickups, knownPickups)) {
+        setKnownPickups(trackedPickups);
     }
 
-    return {removedPickups, dismissRemovedPickups: () => setRemovedPickups([])};
+    useEffect(() => {
+        void queryCache.readEntry(CACHE_KEY).then(entry => setKnownPickups((entry?.items ?? []) as KnownPickup[]));
+    }, [queryCache]);
+
+    useEffect(() => {
+        if (knownPickups) {
+            void queryCache.writeEntry(CACHE_KEY, {items: knownPickups, updatedAt: Date.now()});
+        }
+    }, [queryCache, knownPickups]);
+
+    return {
+        removedPickups: knownPickups && routes ? listRemovedPickups(knownPickups, routes) : [],
+        dismissRemovedPickups: () => setKnownPickups([]),
+    };
 }

@@ -5,8 +5,8 @@ import {SECOND_MS} from '../../domain/durations';
 import {moveStop, sortStops} from '../../domain/routeStops';
 import {DROPOFF_BEFORE_PICKUP_MESSAGE, validateStopOrder} from '../../domain/validateStopOrder';
 import {useIsOffline} from '../../hooks/useIsOffline';
-import {useOperation} from '../../hooks/useOperation';
 import {durationsMs} from '../../styles/tokens';
+import {useOperationWithToast} from '../shared/useOperationWithToast';
 
 const OFFLINE_REORDER_MESSAGE = 'Changing the order needs a connection. You can still open any stop and do it.';
 
@@ -32,7 +32,7 @@ interface DraftOrder {
 export function useStopOrder(route: DriverRoute) {
     const showToast = useToast();
     const isOffline = useIsOffline();
-    const {run} = useOperation('reorderStops');
+    const {run} = useOperationWithToast('reorderStops');
     const [draft, setDraft] = useState<DraftOrder | null>(null);
     const [rejectedMove, setRejectedMove] = useState<RejectedMove | null>(null);
     const lastSave = useRef<Promise<unknown>>(Promise.resolve());
@@ -76,12 +76,8 @@ export function useStopOrder(route: DriverRoute) {
             setDraft({stopIds, move, status: 'saving'});
             // Requests are sequential, so that the server ends with the last order.
             lastSave.current = lastSave.current.then(async () => {
-                const outcome = await run({routeId: route.id, stopIds});
-                const status = outcome.status === 'failed' ? 'rejected' : 'saved';
+                const status = (await run({routeId: route.id, stopIds})) ? 'saved' : 'rejected';
                 setDraft(current => (current?.stopIds === stopIds ? {...current, status} : current));
-                if (outcome.status === 'failed') {
-                    showToast(outcome.error.details.userMessage, {tone: 'error'});
-                }
             });
         },
         [stops, isOffline, route.id, run, showToast],

@@ -33,8 +33,10 @@ export function useUserPosition() {
         if (!isActive || !isGranted) {
             return;
         }
-        // An old position would mislead, so a failed fix hides the marker.
-        const refreshPosition = () => void location.getCurrentPosition().then(setPosition, () => setPosition(null));
+        function refreshPosition() {
+            // A dialog would reopen on each refresh. An old position would mislead, so a failed fix hides the marker.
+            location.getCurrentPosition({isSilent: true}).then(setPosition, () => setPosition(null));
+        }
         refreshPosition();
         const timer = setInterval(refreshPosition, REFRESH_INTERVAL_MS);
         return () => clearInterval(timer);

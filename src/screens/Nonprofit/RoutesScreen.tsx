@@ -2,11 +2,10 @@ import {useState} from 'react';
 import {FlatList} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
-import {DEVICE_TIME_ZONE} from '../../domain/formatTime';
-import {addDays, toIsoDate} from '../../domain/routeDates';
+import {addDays} from '../../domain/routeDates';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useNow} from '../../hooks/useNow';
-import {useOrganization} from '../../hooks/useOrganization';
+import {useToday} from '../../hooks/useToday';
 import {buildRoutesByDateQuery} from '../../services/queries/routeQueries';
 import {screenStyles} from '../../styles/screenStyles';
 import {ConnectionBanner} from '../shared/ConnectionBanner';
@@ -18,7 +17,7 @@ import {useOrgId} from './useOrgId';
 
 export function RoutesScreen() {
     const now = useNow();
-    const today = toIsoDate(now, useOrganization().item?.timeZone ?? DEVICE_TIME_ZONE);
+    const today = useToday();
     const [dayOffset, setDayOffset] = useState(0);
     const date = addDays(today, dayOffset);
     const {status, items: routes} = useLiveQuery(buildRoutesByDateQuery(useOrgId(), date));

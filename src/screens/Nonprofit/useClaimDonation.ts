@@ -1,19 +1,14 @@
-import {useToast} from '../../components/useToast';
-import {useOperation} from '../../hooks/useOperation';
 import {useNavigation} from '../../navigation/useNavigation';
+import {useOperationWithToast} from '../shared/useOperationWithToast';
 
 /** Either outcome can unmount the caller before the reply arrives, so neither is reported through its state. */
 export function useClaimDonation() {
-    const {run, isPending} = useOperation('claimDonation');
+    const {run, isPending} = useOperationWithToast('claimDonation');
     const {open} = useNavigation();
-    const showToast = useToast();
 
     async function claimDonation(donationId: string) {
-        const outcome = await run({donationId});
-        if (outcome.status === 'succeeded') {
+        if (await run({donationId})) {
             open('Nonprofit/AssignDriver', {donationIds: [donationId]});
-        } else if (outcome.status === 'failed') {
-            showToast(outcome.error.details.userMessage, {tone: 'error'});
         }
     }
 

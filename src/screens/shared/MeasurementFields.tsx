@@ -6,25 +6,11 @@ import {Row} from '../../components/Row';
 import {Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useIsNarrowLayout} from '../../components/useIsNarrowLayout';
-import {
-    buildMeasurementTextSchema,
-    formatMeasurementText,
-    type MeasurementText,
-    toggleMinusSign,
-} from '../../domain/measurementText';
+import {type MeasurementText, toggleMinusSign} from '../../domain/measurementText';
 import {TEMPERATURE_UNIT_LABELS, WEIGHT_UNIT_LABELS} from '../../domain/units';
-import type {Food, QuantityUnit} from '../../entities/Donation';
-import type {Measurement} from '../../entities/Measurement';
+import type {Food} from '../../entities/Donation';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {spacing} from '../../styles/tokens';
-import {getDeviceLocale} from '../../utils/deviceLocale';
-
-/** The schema and default value of the `measurement` key of a form that renders `MeasurementFields`. */
-export function useMeasurementField(unit: QuantityUnit, initialMeasurement: Measurement) {
-    const {unitSystem} = useCurrentUser().preferences;
-    const options = {initialMeasurement, unit, unitSystem, locale: getDeviceLocale()};
-    return {schema: buildMeasurementTextSchema(options), defaultValue: formatMeasurementText(options)};
-}
 
 interface MeasurementFieldsProps<Values extends {measurement: MeasurementText}, Output> {
     control: Control<Values, unknown, Output>;

@@ -3,6 +3,7 @@ import {findEntryProblem, listQueueProblems} from '../../domain/listQueueProblem
 import {isEntryPending, type QueueEntry} from '../../entities/QueueEntry';
 import type {Route} from '../../entities/Route';
 import type {DataServices} from '../../services/createDataServices';
+import {logFailure} from '../../utils/logFailure';
 import type {ServerRoutesStore} from '../createServerRoutesStore';
 import {createEntryStore} from './createEntryStore';
 import {createQueueActions} from './createQueueActions';
@@ -13,10 +14,6 @@ import {toQueueError} from './toQueueError';
 /** Until the routes show a confirmed entry, removing it would turn its stop back to pending. */
 function isEntryObsolete(entry: QueueEntry, routes: Route[]): boolean {
     return !isEntryPending(entry) && !findEntryProblem(entry) && isEntryReflected(entry, routes);
-}
-
-function logCleanupFailure(error: unknown) {
-    console.warn(`Stop queue cleanup failed: error=${String(error)}`);
 }
 
 /** The signed-in account's route actions, from the tap until the server has them. See doc/offline.md. */
@@ -34,9 +31,10 @@ export function createStopQueue(
         const {routes} = serverRoutes.getState();
         const entryIds = entries.filter(entry => routes && isEntryObsolete(entry, routes)).map(({id}) => id);
         if (userId !== null && entryIds.length > 0) {
-            removeEntries(userId, state => entryIds.filter(id => state.entries.some(entry => entry.id === id))).catch(
-                logCleanupFailure,
+            const removal = removeEntries(userId, state =>
+                entryIds.filter(id => state.entries.some(entry => entry.id === id)),
             );
+            void logFailure('removeObsoleteEntries', removal);
         }
     }
 
@@ -59,7 +57,7 @@ export function createStopQueue(
         }
     });
     followSession();
-    entryStore.deleteOrphanFiles().catch(logCleanupFailure);
+    void logFailure('deleteOrphanFiles', entryStore.deleteOrphanFiles());
 
     return {
         store,
@@ -67,7 +65,6 @@ export function createStopQueue(
         retryNow: sender.retryNow,
         sendAll: sender.sendAll,
         getPhotoUri: storage.getPhotoUri,
-        getPendingCount: () => store.getState().entries.filter(isEntryPending).length,
 
         /** Removes a problem's entry and its photo. An entry that is still to be sent cannot be dismissed. */
         async dismissProblem(entryId: string): Promise<void> {
@@ -85,10 +82,13 @@ export function createStopQueue(
 
         /** Removes every entry and photo of an account that has been deleted. */
         eraseAccount: (userId: string) =>
-            removeEntries(userId, ({entries, unreadableEntryIds}) => [
-                ...entries.map(({id}) => id),
-                ...unreadableEntryIds,
-            ]).catch(logCleanupFailure),
+            logFailure(
+                'eraseAccount',
+                removeEntries(userId, ({entries, unreadableEntryIds}) => [
+                    ...entries.map(({id}) => id),
+                    ...unreadableEntryIds,
+                ]),
+            ),
     };
 }
 

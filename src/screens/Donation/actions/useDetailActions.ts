@@ -82,7 +82,7 @@ function useStopActions({nextStop}: DonationDetail): DetailAction[] {
             label: kind === 'pickup' ? 'Mark picked up' : 'Mark delivered',
             icon: 'camera',
             emphasis: 'primary',
-            onPress: () => open('Driver/CompleteStop', {routeId, stopIds: [stopId]}),
+            onPress: () => open('Driver/CompleteStop', {routeId, stopId}),
         },
         {
             label: 'Report an issue',

@@ -33,7 +33,6 @@ export function AssignmentForm({unavailableCount, onAssigned, ...input}: Assignm
     const today = toIsoDate(now, organization.timeZone);
     const notice =
         driver && !isUnchanged ? describeAssignmentNotice(assignment.conflicts, hasDayOff(driver, routeDates)) : null;
-    const isAwaitingRoutes = !routes && assignment.routesStatus === 'pending';
     const hasUnassignedDonation = donations.some(donation => donation.status === 'matched');
     useAnnouncement(notice?.title);
 
@@ -71,8 +70,8 @@ export function AssignmentForm({unavailableCount, onAssigned, ...input}: Assignm
                 ))}
             <Button
                 label={getSubmitLabel()}
-                isLoading={isPending}
-                isDisabled={!isPending && (!driver || isUnchanged || isAwaitingRoutes || notice?.tone === 'error')}
+                isLoading={isPending || assignment.isCheckingSchedule}
+                isDisabled={!isPending && (!driver || isUnchanged || notice?.tone === 'error')}
                 onPress={() => void assignDriver()}
             />
             {hasUnassignedDonation && !notice && <AssignLaterButton />}

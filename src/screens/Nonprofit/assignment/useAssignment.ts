@@ -5,11 +5,12 @@ import {
     listAssignmentDates,
     type AssignmentDate,
 } from '../../../domain/assignmentDates';
-import {findScheduleConflict} from '../../../domain/findScheduleConflict';
+import {findScheduleConflict, type ProposedAssignment} from '../../../domain/findScheduleConflict';
 import type {Donation} from '../../../entities/Donation';
 import type {EpochMs} from '../../../entities/fields';
 import type {Member, Organization} from '../../../entities/Organization';
 import {useCombinedLiveQuery} from '../../../hooks/useCombinedLiveQuery';
+import {useDeferredCalculation} from '../../../hooks/useDeferredCalculation';
 import {buildRoutesByDateQuery} from '../../../services/queries/routeQueries';
 
 export interface AssignmentInput {
@@ -17,6 +18,16 @@ export interface AssignmentInput {
     drivers: Member[];
     organization: Organization;
     now: EpochMs;
+}
+
+interface ScheduleCheck {
+    assignments: ProposedAssignment[];
+    organization: Organization;
+}
+
+// The time is not part of the input, so that the solver does not run again on each tick of the clock.
+function listScheduleConflicts({assignments, organization}: ScheduleCheck) {
+    return assignments.flatMap(assignment => findScheduleConflict(assignment, organization, Date.now()) ?? []);
 }
 
 /** The chosen day and driver, with what follows from them. A choice that is no longer offered reverts to its default. */
@@ -40,15 +51,12 @@ export function useAssignment({donations, drivers, organization, now}: Assignmen
     const isUnchanged =
         driver === currentDriver && days.every(day => day.donations.every(({routeDate}) => routeDate === day.date));
 
-    const conflicts = useMemo(() => {
-        if (!driver || !routes || isUnchanged) {
-            return [];
-        }
-        return days.flatMap(day => {
-            const route = routes.find(candidate => candidate.driverId === driver.id && candidate.date === day.date);
-            return findScheduleConflict({...day, existingStops: route?.stops ?? []}, organization, now) ?? [];
-        });
-    }, [driver, routes, isUnchanged, days, organization, now]);
+    const assignments = days.map(day => ({
+        ...day,
+        existingStops: routes?.find(route => route.driverId === driver?.id && route.date === day.date)?.stops ?? [],
+    }));
+    const check = driver && routes && !isUnchanged ? {assignments, organization} : undefined;
+    const conflicts = useDeferredCalculation(listScheduleConflicts, check);
 
     return {
         dates,
@@ -56,11 +64,11 @@ export function useAssignment({donations, drivers, organization, now}: Assignmen
         chooseDate,
         routeDates,
         routes,
-        routesStatus,
         currentDriver,
         driver,
         chooseDriver,
         isUnchanged,
-        conflicts,
+        conflicts: conflicts ?? [],
+        isCheckingSchedule: check ? !conflicts : driver !== undefined && !isUnchanged && routesStatus === 'pending',
     };
 }

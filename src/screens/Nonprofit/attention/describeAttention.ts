@@ -1,6 +1,7 @@
 import type {IconName} from '../../../components/Icon';
 import {describeIssue, ISSUE_TITLES} from '../../../domain/describeIssue';
-import {formatQuantity, formatTemperature, formatWeight} from '../../../domain/formatQuantity';
+import {formatMeasurement} from '../../../domain/formatMeasurement';
+import {formatTemperature} from '../../../domain/formatQuantity';
 import {DEVICE_TIME_ZONE, formatDayAndTime, formatDuration, formatWindow} from '../../../domain/formatTime';
 import type {AttentionReason} from '../../../domain/listAttentionItems';
 import type {Donation, QuantityUnit} from '../../../entities/Donation';
@@ -59,13 +60,10 @@ interface ReportContext {
 
 function describeConflict(report: ConflictReport, {unit, unitSystem, now}: ReportContext): string {
     const {driverName, stopKind, stopStatus, doneAt, note, measurement} = report;
-    const {quantity = null, weightKg = null, temperatureC = null} = measurement ?? {};
     const action = stopStatus === 'done' ? `marked the ${stopKind} done` : `reported an issue at the ${stopKind}`;
     const record = joinParts([
         formatDayAndTime(doneAt, DEVICE_TIME_ZONE, now),
-        quantity !== null && unit && formatQuantity(quantity, unit, unitSystem),
-        weightKg !== null && formatWeight(weightKg, unitSystem),
-        temperatureC !== null && formatTemperature(temperatureC, unitSystem),
+        formatMeasurement(measurement, unit, unitSystem),
         note && `“${note}”`,
     ]);
     return `${driverName ?? 'A former driver'} ${action}, but it was no longer on their route.\n${record}`;

@@ -6,12 +6,13 @@ import type {Pickups} from './usePickups';
 export function OlderDeliveriesFooter({pickups: {delivered, isSearching}}: {pickups: Pickups}) {
     const isOffline = useIsOffline();
 
-    if (delivered.isLoadingMore) {
-        return isOffline ? (
+    if (isOffline) {
+        return (
             <Notice tone="neutral" icon="cloud-off-outline" message="Older deliveries load when you’re back online." />
-        ) : (
-            <Spinner label="Loading older deliveries" />
         );
+    }
+    if (delivered.isLoadingMore) {
+        return <Spinner label="Loading older deliveries" />;
     }
     return (
         isSearching && (

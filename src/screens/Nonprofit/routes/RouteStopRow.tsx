@@ -1,16 +1,17 @@
 import {ListRow} from '../../../components/ListRow';
 import {StopMarker} from '../../../components/StopMarker';
-import {formatTime, formatWindow} from '../../../domain/formatTime';
+import {formatStopOutcome} from '../../../domain/formatStop';
+import {formatWindow} from '../../../domain/formatTime';
 import type {EpochMs} from '../../../entities/fields';
 import type {Stop} from '../../../entities/Route';
 import {useNavigation} from '../../../navigation/useNavigation';
 
-function describeStop({kind, status, doneAt, name, donation}: Stop, now: EpochMs): string {
-    if (status === 'pending' || doneAt === null) {
-        return kind === 'pickup' ? `Pickup at ${name}\n${formatWindow(donation, now)}` : 'Dropoff';
+function describeStop(stop: Stop, now: EpochMs): string {
+    const {kind, status, name, donation} = stop;
+    if (status !== 'pending') {
+        return formatStopOutcome(stop, donation.timeZone);
     }
-    const doneLabel = kind === 'pickup' ? 'Picked up' : 'Dropped off';
-    return `${status === 'failed' ? 'Issue reported' : doneLabel} at ${formatTime(doneAt, donation.timeZone)}`;
+    return kind === 'pickup' ? `Pickup at ${name}\n${formatWindow(donation, now)}` : 'Dropoff';
 }
 
 export function RouteStopRow({stop, now}: {stop: Stop; now: EpochMs}) {
