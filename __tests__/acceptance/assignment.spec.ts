@@ -14,6 +14,8 @@ test('check 6: assigning a driver adds both stops and updates the donor’s card
     await staffPage.getByRole('radio', {name: 'Diego Novak'}).click();
     await staffPage.getByRole('button', {name: 'Assign to Diego Novak'}).click();
 
+    // The 5 s start at the status change: before it, the emulator may have to start a process for the function.
+    await expect.poll(async () => (await town.getDonation(donationId)).status, {intervals: [100]}).toBe('assigned');
     await expect(donorPage.getByRole('button', {name: 'Sourdough loaves, Assigned'})).toBeVisible({timeout: 5000});
     const [route] = await town.listRoutes(driver.id);
     expect(route).toMatchObject({
