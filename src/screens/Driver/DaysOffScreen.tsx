@@ -15,7 +15,8 @@ import {useDriverRoutes} from '../../hooks/useDriverRoutes';
 import {useAppTheme} from '../../styles/theme';
 import {ConnectionBanner} from '../shared/ConnectionBanner';
 import {QueryPlaceholder} from '../shared/QueryPlaceholder';
-import {MonthCalendar, STOP_DOT_SIZE} from './MonthCalendar';
+import {STOP_DOT_SIZE} from './DayButton';
+import {MonthCalendar} from './MonthCalendar';
 import {useDaysOff} from './useDaysOff';
 
 export function DaysOffScreen() {

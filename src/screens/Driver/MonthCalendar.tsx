@@ -13,8 +13,6 @@ import {sizes, spacing} from '../../styles/tokens';
 import {getDeviceCountryCode} from '../../utils/deviceLocale';
 import {DayButton} from './DayButton';
 
-export {STOP_DOT_SIZE} from './DayButton';
-
 const MONTH_COUNT = 12;
 /** Seven touch targets, and the card's padding and border. */
 const MIN_CARD_WIDTH = 7 * sizes.touchTarget + 2 * (spacing.xs + 1);

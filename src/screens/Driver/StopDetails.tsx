@@ -32,7 +32,7 @@ export function StopDetails({stop, donation}: {stop: Stop; donation: Donation | 
             {cancellationRequest && (
                 <Notice
                     tone="error"
-                    title="Donor asked to cancel"
+                    title="The donor asked to cancel"
                     message={`${cancellationRequest.note && `“${cancellationRequest.note}” `}Check with your team before you go.`}
                     action={
                         organization

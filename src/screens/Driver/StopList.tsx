@@ -1,7 +1,8 @@
 import {type ReactElement, useCallback, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import DraggableFlatList, {type RenderItemParams} from 'react-native-draggable-flatlist';
 import {Button} from '../../components/Button';
+import {EntryAnimation} from '../../components/EntryAnimation';
 import {IconText} from '../../components/IconText';
 import {Stack} from '../../components/Stack';
 import type {DriverRoute, DriverStop} from '../../domain/applyQueueEntries';
@@ -53,7 +54,7 @@ export function StopList({route, renderHeader, footer}: StopListProps) {
     function renderStop({item: stop, drag, isActive}: RenderItemParams<DriverStop>) {
         const index = stops.indexOf(stop);
         return (
-            <View style={styles.item}>
+            <EntryAnimation style={styles.item}>
                 <SpringBack move={rejectedMove?.stopId === stop.id ? rejectedMove : null}>
                     <StopCard
                         routeId={route.id}
@@ -71,7 +72,7 @@ export function StopList({route, renderHeader, footer}: StopListProps) {
                         onMove={isPlanned ? moveStopToIndex : undefined}
                     />
                 </SpringBack>
-            </View>
+            </EntryAnimation>
         );
     }
 

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {FlatList} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
+import {EntryAnimation} from '../../components/EntryAnimation';
 import {Screen} from '../../components/Screen';
 import {addDays} from '../../domain/routeDates';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
@@ -36,7 +37,11 @@ export function RoutesScreen() {
             <FlatList
                 data={drivers && rows}
                 keyExtractor={({route}) => route.id}
-                renderItem={({item}) => <RouteCard {...item} now={now} />}
+                renderItem={({item}) => (
+                    <EntryAnimation>
+                        <RouteCard {...item} now={now} />
+                    </EntryAnimation>
+                )}
                 contentContainerStyle={screenStyles.content}
                 ListHeaderComponent={
                     <DateStepper date={date} today={today} onStep={dayCount => setDayOffset(dayOffset + dayCount)} />
