@@ -1,12 +1,13 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
 import type {FlatList} from 'react-native-gesture-handler';
 import {useReducedMotion} from 'react-native-reanimated';
+import {useIsNarrowLayout} from '../../components/useIsNarrowLayout';
 import type {DriverStop} from '../../domain/applyQueueEntries';
 import {useIsScreenVisible} from '../../navigation/useIsScreenVisible';
 import {durationsMs} from '../../styles/tokens';
 
 /**
- * When `progressKey` changes, brings the buttons of the stop at `nextIndex` into view, or the top of the list if there
+ * When `progressKey` changes, brings the stop at `nextIndex` into view, or the top of the list if there
  * is no next stop. Returns the list's ref.
  */
 export function useScrollToNextStop(progressKey: string, nextIndex: number) {
@@ -14,13 +15,15 @@ export function useScrollToNextStop(progressKey: string, nextIndex: number) {
     const handledProgressKey = useRef(progressKey);
     const isVisible = useIsScreenVisible();
     const isAnimated = !useReducedMotion();
+    // In a narrow layout the stop can be taller than the list, and its name and notices matter first.
+    const viewPosition = useIsNarrowLayout() ? 0 : 1;
 
     const scrollList = useEffectEvent(() => {
         handledProgressKey.current = progressKey;
         if (nextIndex < 0) {
             listRef.current?.scrollToOffset({offset: 0, animated: isAnimated});
         } else {
-            listRef.current?.scrollToIndex({index: nextIndex, viewPosition: 1, animated: isAnimated});
+            listRef.current?.scrollToIndex({index: nextIndex, viewPosition, animated: isAnimated});
         }
     });
 
