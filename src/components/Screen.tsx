@@ -52,6 +52,8 @@ export function Screen({
             <View style={screenStyles.fill}>
                 {isScrollable ? (
                     <ScrollView
+                        // A keyboard can scroll content that has no control only if the view takes the focus.
+                        tabIndex={0}
                         keyboardShouldPersistTaps="handled"
                         contentContainerStyle={[
                             screenStyles.content,

@@ -4,6 +4,7 @@ import {Logo} from '../../components/Logo';
 import {Screen} from '../../components/Screen';
 import {Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {useNavigation} from '../../navigation/useNavigation';
 import {spacing} from '../../styles/tokens';
 import {FoodMosaic} from './FoodMosaic';
@@ -13,7 +14,8 @@ const COMPACT_HEIGHT = 700;
 export function WelcomeScreen() {
     const {open} = useNavigation();
     const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
-    const headingVariant = isCompact ? 'title' : 'display';
+    const regularHeadingVariant = isCompact ? 'title' : 'display';
+    const headingVariant = useIsLargeText() ? 'section' : regularHeadingVariant;
 
     const footer = (
         <>
