@@ -39,8 +39,8 @@ test('sign-in', async ({openApp}) => {
     await captureScreen(page, 'onboarding-launch-offline');
 
     await releaseFirestore();
-    await clickButton(page, 'Retry');
-    await expect(getVisibleText(page, 'How will you help?')).toBeVisible();
+    // The SDK reconnects by itself, within its maximum backoff, and that removes the Retry button.
+    await expect(getVisibleText(page, 'How will you help?')).toBeVisible({timeout: 90_000});
     await captureScreen(page, 'onboarding-roles');
 });
 
