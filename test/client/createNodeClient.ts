@@ -11,6 +11,7 @@ import {createFirebaseClient} from '../../src/services/createFirebaseClient';
 import {createFakeFileStorage} from '../createFakeFileStorage';
 import {createFakeLocalNotifications} from '../createFakeLocalNotifications';
 import {createMemoryStorage} from '../createMemoryStorage';
+import {reconnectOnCorruptStream} from './reconnectOnCorruptStream';
 import {waitForState} from './waitForState';
 
 const EMULATOR_PORTS: Record<'authPort' | 'firestorePort' | 'functionsPort', number> = {
@@ -56,15 +57,8 @@ export function createNodeClient({
         fileStorage: suspendOnClose(deviceState.fileStorage),
         localNotifications: suspendOnClose(deviceState.localNotifications),
     });
-    const {session, connection} = dataServices;
-
-    // The emulator sometimes corrupts a gRPC stream (https://github.com/firebase/firebase-tools/issues/8654), and the
-    // SDK then backs off for a minute. A phone uses WebChannel instead of gRPC.
-    connection.subscribe((state, previousState) => {
-        if (previousState.isServerReachable && !state.isServerReachable) {
-            void dataServices.reconnect();
-        }
-    });
+    const {session} = dataServices;
+    const stopReconnecting = reconnectOnCorruptStream(dataServices);
 
     return {
         ...dataServices,
@@ -80,6 +74,7 @@ export function createNodeClient({
         /** Ends the client as killing the app would: the device's state stays as it is. */
         async close() {
             isClosed = true;
+            stopReconnecting();
             // The session starts listeners when Auth reports its user, which must not happen after they are stopped.
             await firebase.auth.authStateReady();
             await setImmediate();
