@@ -18,7 +18,9 @@ export function FoodMosaic() {
 
     function fitTiles({nativeEvent: {layout}}: LayoutChangeEvent) {
         // The rotation makes two rows about 2.4 tiles high.
-        setTileSize(Math.floor(Math.min((layout.width - 2 * spacing.md) / 3, layout.height / 2.4, MAX_TILE_SIZE)));
+        const fittingSize = Math.min((layout.width - 2 * spacing.md) / 3, layout.height / 2.4, MAX_TILE_SIZE);
+        // A covered screen can be laid out with no width.
+        setTileSize(Math.max(0, Math.floor(fittingSize)));
     }
 
     return (
