@@ -50,25 +50,25 @@ export async function registerUsers(dependencies: Dependencies) {
             testPhones.restaurant,
             'Juniper Kitchen',
             'business',
-            buildAddress('218 Alder Street', '15201', 40.4705, -79.9603, 'Back door, ring twice'),
+            buildAddress('218 Alder Street', '15209', 40.5012, -79.9868, 'Back door, ring twice'),
         ),
         grocer: await registerDonor(
             testPhones.grocer,
             'Corner Market',
             'business',
-            buildAddress('940 Mill Avenue', '15217', 40.4312, -79.9228, 'Ask for the duty manager'),
+            buildAddress('940 Mill Avenue', '15218', 40.4198, -79.8721, 'Ask for the duty manager'),
         ),
         bakery: await registerDonor(
             testPhones.bakery,
             'Three Rivers Bread',
             'business',
-            buildAddress('33 Kiln Street', '15203', 40.4286, -79.9811, 'Racks are by the side gate'),
+            buildAddress('33 Kiln Street', '15210', 40.4065, -79.9874, 'Racks are by the side gate'),
         ),
         household: await registerDonor(
             testPhones.household,
             'Maya Lindqvist',
             'home',
-            buildAddress('7 Quince Court', '15215', 40.4968, -79.8951, 'On the porch, in the blue cooler'),
+            buildAddress('7 Quince Court', '15238', 40.5236, -79.8562, 'On the porch, in the blue cooler'),
         ),
     };
 }

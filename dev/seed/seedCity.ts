@@ -1,3 +1,5 @@
+import {getCollections} from '../../functions/src/core/collections';
+import type {Dependencies} from '../../functions/src/core/Dependencies';
 import {executeJobs} from '../../functions/src/jobs/executeJobs';
 import {scheduledJobs} from '../../functions/src/jobs/scheduledJobs';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../src/domain/durations';
@@ -9,6 +11,11 @@ import {sampleFoods} from './sampleFoods';
 
 const HISTORY_DAYS_AGO = [160, 128, 121, 95, 88, 66, 59, 52, 38, 31, 24, 9, 4, 2, 1];
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+
+async function markNotificationsRead({firestore, clock}: Dependencies): Promise<void> {
+    const {docs} = await getCollections(firestore).notifications.get();
+    await Promise.all(docs.map(({ref}) => ref.update({readAt: clock.getTime()})));
+}
 
 /** Fills the emulators with a fictional city: some months of deliveries, and a donation in every status. */
 export async function seedCity(): Promise<void> {
@@ -44,6 +51,8 @@ export async function seedCity(): Promise<void> {
     await restaurant.call('cancelDonation', {donationId: await postFood(restaurant, sampleFoods.peas, 0, 120)});
     clock.advance(3 * HOUR_MS);
     await executeJobs(dependencies, scheduledJobs);
+
+    await markNotificationsRead(dependencies);
 
     clock.setTime(now - 45 * MINUTE_MS);
     const inTransitId = await postFood(restaurant, sampleFoods.lasagna, 0, 150);
