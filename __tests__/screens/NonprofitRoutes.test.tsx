@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {RoutesScreen} from '../../src/screens/Nonprofit/RoutesScreen';
 import {buildOrganizationQuery} from '../../src/services/queries/documentQueries';
 import {buildRoutesByDateQuery} from '../../src/services/queries/routeQueries';
@@ -15,6 +16,9 @@ import {renderScreen} from '../../test/renderScreen';
 
 // Already 11 March in UTC, but still 10 March for the organization.
 jest.useFakeTimers({now: Date.parse('2027-03-10T22:00-05:00')});
+
+// Routes fade in, and Reanimated's mock draws no frame after the first.
+jest.mocked(useReducedMotion).mockReturnValue(true);
 
 const stops = [...buildStopPair(), ...buildStopPair(buildDonation({id: 'soup', title: 'Lentil soup'}))];
 

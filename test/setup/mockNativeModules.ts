@@ -6,7 +6,7 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
     ...require('react-native-reanimated/mock'),
-    useReducedMotion: () => false,
+    useReducedMotion: jest.fn(() => false),
 }));
 
 // expo-image publishes no mock. React Native's Image takes the same source and accessibility props.
