@@ -66,6 +66,8 @@ export async function completeNextStop(page: Page, note: string) {
 
 /** Drags a stop by its handle until its top edge is just below the top edge of another stop. */
 export async function dragStopAbove(page: Page, stopNumber: number, targetStopNumber: number) {
+    // The list scrolls by itself while a stop is held near its edge, so the window is made tall enough to hold it.
+    await page.setViewportSize({width: 390, height: 1600});
     const handle = getStop(page, stopNumber).getByTestId('drag-handle');
     await handle.hover();
     const [handleBox, targetBox] = await Promise.all([
