@@ -72,5 +72,3 @@ export async function registerUsers(dependencies: Dependencies) {
         ),
     };
 }
-
-export type SeedUsers = Awaited<ReturnType<typeof registerUsers>>;

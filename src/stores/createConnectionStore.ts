@@ -55,5 +55,3 @@ export function createConnectionStore(session: SessionStore, liveQueries: LiveQu
     });
     return store;
 }
-
-export type ConnectionStore = ReturnType<typeof createConnectionStore>;

@@ -89,10 +89,3 @@ export function createNodeClient({
 }
 
 export type NodeClient = ReturnType<typeof createNodeClient>;
-
-/** A client of the development project on a new device. The caller closes it. */
-export async function createSignedInClient(userId: string): Promise<NodeClient> {
-    const client = createNodeClient();
-    await client.signIn(userId);
-    return client;
-}

@@ -11,8 +11,6 @@ export interface Size {
     height: number;
 }
 
-export type Projection = ReturnType<typeof createProjection>;
-
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const EARTH_RADIUS_KM = 6371;
 
